@@ -1,0 +1,32 @@
+import type { AccountType } from './accountSchemas';
+import type { SignedFile } from '@/domain/media/mediaViews';
+import type { Audience } from '@/domain/visibility/audience';
+
+/** What a list row or a post header shows of an account. */
+export interface AccountSummary {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatar: SignedFile | null;
+}
+
+export interface ProfileView extends AccountSummary {
+  accountType: AccountType;
+  bio: string;
+  website: string;
+  followerCount: number;
+  isFollowedByViewer: boolean;
+  isFollowingViewer: boolean;
+}
+
+export interface AccountSettings {
+  timeZone: string;
+  defaultAudience: Audience;
+  defaultWatermark: boolean;
+  watermarkText: string;
+}
+
+export interface OwnAccountView {
+  profile: ProfileView;
+  settings: AccountSettings;
+}

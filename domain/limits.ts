@@ -1,0 +1,31 @@
+export const BYTES_PER_MEGABYTE = 1_000_000;
+
+export const MAX_PHOTO_BYTES = 50 * BYTES_PER_MEGABYTE;
+export const MAX_PHOTO_PIXELS = 250_000_000;
+
+export const MIN_HANDLE_LENGTH = 3;
+export const MAX_HANDLE_LENGTH = 30;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_DISPLAY_NAME_LENGTH = 50;
+export const MAX_BIO_LENGTH = 300;
+export const MAX_WEBSITE_LENGTH = 200;
+
+export const MAX_CAPTION_LENGTH = 2200;
+export const MAX_KEYWORD_COUNT = 30;
+export const MAX_KEYWORD_LENGTH = 50;
+export const MAX_LOCATION_NAME_LENGTH = 100;
+
+export const MAX_AUDIENCE_CIRCLES = 20;
+export const MAX_AUDIENCE_ACCOUNTS = 200;
+
+export const MAX_CONCURRENT_UPLOADS = 4;
+export const MAX_UPLOAD_FAILURES = 3;
+export const MAX_STATUS_BATCH_SIZE = 30;
+
+export const SIGNED_URL_LIFETIME_SEC = 15 * 60;
+export const DELETED_MEDIA_RETENTION_DAYS = 30;
+
+export const TIMELINE_PAGE_SIZE = 20;
+export const TIMELINE_PREVIEW_COUNT = 4;
+export const MEDIA_PAGE_SIZE = 60;
+export const ACCOUNT_PAGE_SIZE = 20;
