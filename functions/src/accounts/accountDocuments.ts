@@ -1,0 +1,42 @@
+import type { CollectionReference, DocumentReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+import type { ProfileValues } from '@/domain/accounts/accountSchemas';
+import type { AccountSettings } from '@/domain/accounts/accountViews';
+import { getCollection } from '@/functions/src/firestore/getCollection';
+
+export interface AccountDocument extends ProfileValues {
+  handle: string;
+  avatar: { mediaId: string; key: string; uploadedAt: Timestamp } | null;
+  followerCount: number;
+  activeCircleIds: string[];
+  searchTokens: string[];
+  /** The handle. It orders search results. */
+  sortKey: string;
+  createdAt: Timestamp;
+  deletedAt: Timestamp | null;
+}
+
+export interface AccountSettingsDocument extends AccountSettings {
+  updatedAt: Timestamp;
+}
+
+export function getAccounts(firestore: Firestore): CollectionReference<AccountDocument> {
+  return getCollection(firestore, 'accounts');
+}
+
+export function getAccountSettingsRef(
+  firestore: Firestore,
+  accountId: string,
+): DocumentReference<AccountSettingsDocument> {
+  return getCollection<AccountSettingsDocument>(firestore, 'accountSettings').doc(accountId);
+}
+
+/** Firestore reserves ids of the form "__x__", so such a handle is stored with a leading "@". */
+export function getHandleRef(firestore: Firestore, handle: string): DocumentReference<{ accountId: string }> {
+  return getCollection<{ accountId: string }>(firestore, 'handles').doc(
+    /^__.*__$/.test(handle) ? `@${handle}` : handle,
+  );
+}
+
+export function getDeletedAccountRef(firestore: Firestore, accountId: string): DocumentReference {
+  return firestore.collection('deletedAccounts').doc(accountId);
+}

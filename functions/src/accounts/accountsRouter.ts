@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { getAccounts, getHandleRef } from './accountDocuments';
+import { createProfileView, readOwnAccountView } from './accountViews';
+import { setAvatar } from './avatars';
+import { createAccount } from './createAccount';
+import { handleSchema, newAccountSchema, profileSchema } from '@/domain/accounts/accountSchemas';
+import { timeZoneSchema } from '@/domain/journal/journalDate';
+import { createSearchTokens } from '@/domain/search/searchTokens';
+import { AccessReader } from '@/functions/src/access/AccessReader';
+import { createNotFoundError } from '@/functions/src/api/errors';
+import { createRouter, memberProcedure, publicProcedure } from '@/functions/src/api/trpc';
+
+const handleInputSchema = z.object({ handle: handleSchema });
+
+export const accountsRouter = createRouter({
+  checkHandle: publicProcedure.input(handleInputSchema).query(async ({ ctx, input }) => {
+    const claim = await getHandleRef(ctx.services.firestore, input.handle).get();
+    return { isAvailable: !claim.exists };
+  }),
+
+  createAccount: memberProcedure
+    .input(newAccountSchema.extend({ timeZone: timeZoneSchema.catch('UTC') }))
+    .mutation(({ ctx, input }) => createAccount(ctx.services, ctx.callerId, input)),
+
+  getOwnAccount: memberProcedure.query(({ ctx }) => readOwnAccountView(ctx.services, ctx.callerId)),
+
+  getProfile: memberProcedure
+    .input(handleInputSchema)
+    .query(async ({ ctx: { services, callerId }, input }) => {
+      const claim = (await getHandleRef(services.firestore, input.handle).get()).data();
+      if (!claim) throw createNotFoundError();
+      return createProfileView(
+        services,
+        await new AccessReader(services, callerId).requireOwnerAccess(claim.accountId),
+      );
+    }),
+
+  updateProfile: memberProcedure
+    .input(profileSchema)
+    .mutation(async ({ ctx: { services, callerId }, input }) => {
+      const { account } = await new AccessReader(services, callerId).requireOwnerAccess(callerId);
+      await getAccounts(services.firestore)
+        .doc(callerId)
+        .update({ ...input, searchTokens: createSearchTokens([account.handle, input.displayName]) });
+    }),
+
+  removeAvatar: memberProcedure.mutation(({ ctx }) => setAvatar(ctx.services, ctx.callerId, null)),
+});

@@ -1,0 +1,37 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import { nodeHTTPRequestHandler } from '@trpc/server/adapters/node-http';
+import { FirebaseAuthError } from 'firebase-admin/auth';
+import * as logger from 'firebase-functions/logger';
+import { apiRouter } from './apiRouter';
+import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
+
+async function getCallerId({ auth }: ServerServices, request: IncomingMessage): Promise<string | null> {
+  const idToken = /^Bearer (.+)$/.exec(request.headers.authorization ?? '')?.[1];
+  if (!idToken) return null;
+  try {
+    return (await auth.verifyIdToken(idToken)).uid;
+  } catch (error) {
+    if (error instanceof FirebaseAuthError) return null;
+    throw error;
+  }
+}
+
+export function handleApiRequest(
+  services: ServerServices,
+  request: IncomingMessage & { path: string },
+  response: ServerResponse,
+): Promise<void> {
+  return nodeHTTPRequestHandler({
+    router: apiRouter,
+    req: request,
+    res: response,
+    path: request.path.slice(1),
+    // Queries arrive as POST, which keeps their input out of URLs and request logs.
+    allowMethodOverride: true,
+    createContext: async () => ({ services, callerId: await getCallerId(services, request) }),
+    onError: ({ error, path }) => {
+      if (error.code === 'INTERNAL_SERVER_ERROR')
+        logger.error(`procedure ${path} failed`, error.cause ?? error);
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import { onInit } from 'firebase-functions/v2/core';
+import { onRequest } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { onTaskDispatched } from 'firebase-functions/v2/tasks';
+import { handleApiRequest } from './api/handleApiRequest';
+import type { ServerServices } from './services/interfaces/ServerServices';
+import type { Task } from './tasks/Task';
+import { PERIODIC_JOBS } from './tasks/periodicJobs';
+import { runTask } from './tasks/runTask';
+import { TASK_QUEUES } from './tasks/taskQueues';
+
+interface FunctionsOptions {
+  /** Called when an instance starts. Configuration and secrets are not available during deployment. */
+  createServices: () => ServerServices;
+  secretNames: string[];
+}
+
+/** Returns the Cloud Functions by name. The release entry and the dev entry both export this object. */
+export function createFunctions({
+  createServices,
+  secretNames: secrets,
+}: FunctionsOptions): Record<string, unknown> {
+  let services: ServerServices;
+  onInit(() => {
+    services = createServices();
+  });
+
+  const api = onRequest({ cors: true, memory: '512MiB', secrets }, (request, response) =>
+    handleApiRequest(services, request, response),
+  );
+
+  const taskQueues = Object.entries(TASK_QUEUES).map(([queueName, options]) => [
+    queueName,
+    onTaskDispatched<Task>({ ...options, secrets }, (request) => runTask(services, request.data)),
+  ]);
+
+  const periodicJobs = Object.entries(PERIODIC_JOBS).map(([jobName, { intervalMinutes, tasks }]) => [
+    jobName,
+    onSchedule({ schedule: `every ${intervalMinutes} minutes`, secrets }, async () => {
+      await Promise.all(tasks.map((task) => services.taskScheduler.enqueueTask(task)));
+    }),
+  ]);
+
+  return { api, ...Object.fromEntries([...taskQueues, ...periodicJobs]) };
+}

@@ -1,0 +1,23 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { readServerConfig, SECRET_NAMES } from './config';
+import { createFunctions } from './createFunctions';
+import { FirebaseTaskScheduler } from './services/implementations/FirebaseTaskScheduler';
+import { S3ObjectStore } from './services/implementations/S3ObjectStore';
+
+const firebaseApp = initializeApp();
+
+export = createFunctions({
+  secretNames: SECRET_NAMES,
+  createServices: () => {
+    const config = readServerConfig(process.env);
+    return {
+      auth: getAuth(firebaseApp),
+      firestore: getFirestore(firebaseApp),
+      objectStore: new S3ObjectStore(config.objectStore),
+      taskScheduler: new FirebaseTaskScheduler(firebaseApp),
+      getCurrentTime: () => new Date(),
+    };
+  },
+});

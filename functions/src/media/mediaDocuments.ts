@@ -1,0 +1,67 @@
+import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+import type { MediaFailureReason } from '@/domain/media/mediaFailures';
+import type { MediaKind, MediaPurpose, MediaStatus, PostDetails } from '@/domain/media/mediaSchemas';
+import type { RenditionName } from '@/domain/media/mediaViews';
+import type { AccessGroups } from '@/functions/src/access/accessGroups';
+import { getCollection } from '@/functions/src/firestore/getCollection';
+
+export interface StoredRendition {
+  key: string;
+  width: number;
+  height: number;
+}
+
+/** What processing produces. `width` and `height` are the original's, with its orientation applied. */
+export interface MediaOutput {
+  originalKey: string;
+  originalFormat: string;
+  sha256: string;
+  width: number;
+  height: number;
+  thumbHash: string;
+  renditions: Record<RenditionName, StoredRendition>;
+}
+
+export interface MediaFields extends PostDetails {
+  id: string;
+  ownerId: string;
+  postId: string;
+  purpose: MediaPurpose;
+  kind: MediaKind;
+  byteCount: number;
+  status: MediaStatus;
+  statusChangedAt: Timestamp;
+  processingAttemptCount: number;
+  failureReason: MediaFailureReason | null;
+  output: MediaOutput | null;
+  journalDate: string;
+  uploadedAt: Timestamp;
+  sortKey: string;
+  deletedAt: Timestamp | null;
+}
+
+/** `writeMedia` derives the index fields. */
+export interface MediaDocument extends MediaFields {
+  /** A ready post item that is not deleted. Only listed items appear in journals and timelines. */
+  isListed: boolean;
+  accessKey: string;
+  audienceKeys: string[];
+}
+
+export interface PostDocument {
+  ownerId: string;
+  journalDate: string;
+  uploadedAt: Timestamp;
+  sortKey: string;
+  accessGroups: AccessGroups;
+  /** Fan-out has been enqueued since an item last left a group, so a new ready item needs none. */
+  isDistributed: boolean;
+}
+
+export function getMediaCollection(firestore: Firestore): CollectionReference<MediaDocument> {
+  return getCollection(firestore, 'media');
+}
+
+export function getPosts(firestore: Firestore): CollectionReference<PostDocument> {
+  return getCollection(firestore, 'posts');
+}

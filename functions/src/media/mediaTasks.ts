@@ -1,0 +1,16 @@
+import { processMedia, requeueOverdueMedia } from './processMedia';
+import { purgeExpiredMedia, purgeMedia } from './purgeMedia';
+import type { TaskHandlers } from '@/functions/src/tasks/TaskHandlers';
+
+export type MediaTask =
+  | { type: 'processPhoto'; mediaId: string }
+  | { type: 'requeueOverdueMedia' }
+  | { type: 'purgeMedia'; mediaId: string }
+  | { type: 'purgeExpiredMedia' };
+
+export const mediaTaskHandlers: TaskHandlers<MediaTask> = {
+  processPhoto: (services, { mediaId }) => processMedia(services, mediaId),
+  requeueOverdueMedia,
+  purgeMedia: (services, { mediaId }) => purgeMedia(services, mediaId),
+  purgeExpiredMedia,
+};

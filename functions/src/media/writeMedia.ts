@@ -1,0 +1,62 @@
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { getMediaCollection, getPosts, type MediaDocument, type MediaFields } from './mediaDocuments';
+import { getStricterAudience, type Audience } from '@/domain/visibility/audience';
+import { getAudienceKeys } from '@/domain/visibility/audienceKeys';
+import { getAccessKey } from '@/functions/src/access/accessGroups';
+import { getAlbumAudience, getAlbums } from '@/functions/src/albums/albumDocuments';
+import { createNotFoundError } from '@/functions/src/api/errors';
+
+function addIndexFields(media: MediaFields, albumAudience: Audience | null): MediaDocument {
+  return {
+    ...media,
+    isListed: media.purpose === 'post' && media.status === 'ready' && media.deletedAt === null,
+    accessKey: getAccessKey(media),
+    audienceKeys: getAudienceKeys(getStricterAudience(media.audience, albumAudience)),
+  };
+}
+
+/** Uses an increment and no read, so that the items of one post do not wait for each other's locks. */
+function countListedMedia(
+  firestore: Firestore,
+  transaction: Transaction,
+  media: MediaDocument,
+  delta: 1 | -1,
+): void {
+  const group = { audience: media.audience, albumId: media.albumId, mediaCount: FieldValue.increment(delta) };
+  transaction.set(
+    getPosts(firestore).doc(media.postId),
+    { accessGroups: { [media.accessKey]: group }, ...(delta < 0 ? { isDistributed: false } : {}) },
+    { merge: true },
+  );
+}
+
+/**
+ * Reads an item, applies `getNextFields` and writes the result with its index fields and its post's counts.
+ * Every change to a media document goes through here. Returning null from `getNextFields` changes nothing.
+ */
+export function writeMedia(
+  firestore: Firestore,
+  mediaId: string,
+  getNextFields: (media: MediaDocument | undefined) => MediaFields | null,
+): Promise<MediaDocument | undefined> {
+  const mediaRef = getMediaCollection(firestore).doc(mediaId);
+  return firestore.runTransaction(async (transaction) => {
+    const previous = (await transaction.get(mediaRef)).data();
+    const fields = getNextFields(previous);
+    if (!fields) return previous;
+
+    const album = fields.albumId ? await transaction.get(getAlbums(firestore).doc(fields.albumId)) : null;
+    const next = addIndexFields(fields, album && getAlbumAudience(album.data(), fields.ownerId));
+    transaction.set(mediaRef, next);
+    if (previous?.isListed !== next.isListed || previous.accessKey !== next.accessKey) {
+      if (previous?.isListed) countListedMedia(firestore, transaction, previous, -1);
+      if (next.isListed) countListedMedia(firestore, transaction, next, 1);
+    }
+    return next;
+  });
+}
+
+export function requireOwnMedia(media: MediaDocument | undefined, callerId: string): MediaDocument {
+  if (media?.ownerId !== callerId) throw createNotFoundError();
+  return media;
+}

@@ -1,0 +1,25 @@
+import type { TaskQueueOptions } from 'firebase-functions/v2/tasks';
+import type { Task } from './Task';
+
+const retryConfig = { maxAttempts: 5, minBackoffSeconds: 2, maxBackoffSeconds: 60 };
+
+/** Each queue is a Cloud Function of the same name. */
+export const TASK_QUEUES = {
+  photoQueue: {
+    memory: '4GiB',
+    timeoutSeconds: 300,
+    concurrency: 1,
+    rateLimits: { maxConcurrentDispatches: 3 },
+    retryConfig,
+  },
+  backgroundQueue: {
+    memory: '512MiB',
+    timeoutSeconds: 540,
+    rateLimits: { maxConcurrentDispatches: 2 },
+    retryConfig,
+  },
+} satisfies Record<string, TaskQueueOptions>;
+
+export function getQueueName(task: Task): keyof typeof TASK_QUEUES {
+  return task.type === 'processPhoto' ? 'photoQueue' : 'backgroundQueue';
+}

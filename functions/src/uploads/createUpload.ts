@@ -1,0 +1,112 @@
+import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
+import { createJournalSortKey, getJournalDate, isValidTimeZone } from '@/domain/journal/journalDate';
+import { getByteCountRejection, REJECTION_MESSAGES } from '@/domain/media/mediaFailures';
+import type { NewUpload } from '@/domain/media/mediaSchemas';
+import { getAccountSettingsRef } from '@/functions/src/accounts/accountDocuments';
+import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
+import { hasGrpcStatus } from '@/functions/src/firestore/errorCodes';
+import {
+  getPosts,
+  type MediaDocument,
+  type MediaFields,
+  type PostDocument,
+} from '@/functions/src/media/mediaDocuments';
+import { requireOwnMedia, writeMedia } from '@/functions/src/media/writeMedia';
+import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
+
+async function createPostDocument(
+  services: ServerServices,
+  ownerId: string,
+  upload: NewUpload,
+): Promise<PostDocument> {
+  const settings = (await getAccountSettingsRef(services.firestore, ownerId).get()).data();
+  if (!settings) throw createNotFoundError();
+  // The client writes the settings, and the rules cannot tell whether a time zone exists.
+  const timeZone = [settings.timeZone, upload.deviceTimeZone].find(isValidTimeZone) ?? 'UTC';
+  const now = services.getCurrentTime();
+  return {
+    ownerId,
+    journalDate: getJournalDate(now, timeZone),
+    uploadedAt: Timestamp.fromDate(now),
+    sortKey: `${now.toISOString()}_${upload.postId}`,
+    accessGroups: {},
+    isDistributed: false,
+  };
+}
+
+/** The first item to arrive creates the post, which fixes the time and journal day of all its items. */
+async function readOrCreatePost(
+  services: ServerServices,
+  ownerId: string,
+  upload: NewUpload,
+): Promise<PostDocument> {
+  const postRef = getPosts(services.firestore).doc(upload.postId);
+  const existingPost = (await postRef.get()).data();
+  if (existingPost) return existingPost;
+
+  const post = await createPostDocument(services, ownerId, upload);
+  try {
+    await postRef.create(post);
+    return post;
+  } catch (error) {
+    if (hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) return readOrCreatePost(services, ownerId, upload);
+    throw error;
+  }
+}
+
+/** Creates the record once. A repeated call returns it, and reopens it if processing failed by no fault of the file. */
+export async function createUpload(
+  services: ServerServices,
+  ownerId: string,
+  upload: NewUpload,
+): Promise<MediaDocument> {
+  const { mediaId, postId, purpose, kind, selectionIndex, byteCount, details } = upload;
+  const rejection = getByteCountRejection(byteCount);
+  if (rejection) {
+    throw new ApiError({
+      code: 'BAD_REQUEST',
+      message: `byteCount ${byteCount} is outside the limits for kind "${kind}"`,
+      userMessage: REJECTION_MESSAGES[rejection],
+    });
+  }
+
+  const { ownerId: postOwnerId, journalDate, uploadedAt } = await readOrCreatePost(services, ownerId, upload);
+  if (postOwnerId !== ownerId) throw createNotFoundError();
+
+  const initialState = {
+    status: 'uploading',
+    statusChangedAt: Timestamp.fromDate(services.getCurrentTime()),
+    processingAttemptCount: 0,
+    failureReason: null,
+  } satisfies Partial<MediaFields>;
+
+  const media = await writeMedia(services.firestore, mediaId, (existing) => {
+    if (existing) {
+      return requireOwnMedia(existing, ownerId).failureReason === 'processingError'
+        ? { ...existing, ...initialState }
+        : null;
+    }
+    return {
+      ...details,
+      ...initialState,
+      id: mediaId,
+      ownerId,
+      postId,
+      purpose,
+      kind,
+      byteCount,
+      output: null,
+      journalDate,
+      uploadedAt,
+      sortKey: createJournalSortKey({
+        journalDate,
+        uploadedAtMs: uploadedAt.toMillis(),
+        postId,
+        selectionIndex,
+        mediaId,
+      }),
+      deletedAt: null,
+    };
+  });
+  return requireOwnMedia(media, ownerId);
+}

@@ -1,0 +1,102 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { createUpload } from './createUpload';
+import { idSchema } from '@/domain/identifiers';
+import { MAX_STATUS_BATCH_SIZE } from '@/domain/limits';
+import { newUploadSchema } from '@/domain/media/mediaSchemas';
+import type { UploadState } from '@/domain/media/mediaViews';
+import { getStagingKey } from '@/domain/media/storageKeys';
+import { ApiError } from '@/functions/src/api/errors';
+import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
+import { getMediaCollection, type MediaDocument } from '@/functions/src/media/mediaDocuments';
+import { enqueueProcessing } from '@/functions/src/media/processMedia';
+import { requireOwnMedia, writeMedia } from '@/functions/src/media/writeMedia';
+import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
+
+const mediaInputSchema = z.object({ mediaId: idSchema });
+
+function createUploadState(mediaId: string, media: MediaDocument | undefined): UploadState {
+  return { mediaId, status: media?.status ?? 'missing', failureReason: media?.failureReason ?? null };
+}
+
+async function readOwnMedia(
+  { firestore }: ServerServices,
+  callerId: string,
+  mediaId: string,
+): Promise<MediaDocument | undefined> {
+  const media = (await getMediaCollection(firestore).doc(mediaId).get()).data();
+  return media?.ownerId === callerId ? media : undefined;
+}
+
+export const uploadsRouter = createRouter({
+  createUpload: memberProcedure
+    .input(newUploadSchema)
+    .mutation(async ({ ctx, input }) =>
+      createUploadState(input.mediaId, await createUpload(ctx.services, ctx.callerId, input)),
+    ),
+
+  createUploadUrl: memberProcedure
+    .input(mediaInputSchema)
+    .mutation(async ({ ctx: { services, callerId }, input }) => {
+      const media = requireOwnMedia(await readOwnMedia(services, callerId, input.mediaId), callerId);
+      if (media.status !== 'uploading') {
+        throw new ApiError({
+          code: 'CONFLICT',
+          message: `media ${media.id} has status "${media.status}", expected "uploading"`,
+          userMessage: 'This file has already been uploaded.',
+        });
+      }
+      return {
+        url: await services.objectStore.createUploadUrl(
+          getStagingKey(media.id),
+          media.byteCount,
+          services.getCurrentTime(),
+        ),
+      };
+    }),
+
+  completeUpload: memberProcedure
+    .input(mediaInputSchema)
+    .mutation(async ({ ctx: { services, callerId }, input: { mediaId } }) => {
+      const storedByteCount = await services.objectStore.getByteCount(getStagingKey(mediaId));
+      const media = await writeMedia(services.firestore, mediaId, (document) => {
+        const current = requireOwnMedia(document, callerId);
+        if (current.status !== 'uploading') return null;
+        if (storedByteCount !== current.byteCount) {
+          throw new ApiError({
+            code: 'PRECONDITION_FAILED',
+            message: `the staged object has ${storedByteCount} bytes, expected byteCount ${current.byteCount}`,
+            userMessage: 'The file did not arrive in full.',
+          });
+        }
+        return {
+          ...current,
+          status: 'processing',
+          statusChangedAt: Timestamp.fromDate(services.getCurrentTime()),
+        };
+      });
+      if (media?.status === 'processing') await enqueueProcessing(services, media);
+      return createUploadState(mediaId, media);
+    }),
+
+  getUploadStates: memberProcedure
+    .input(z.object({ mediaIds: z.array(idSchema).max(MAX_STATUS_BATCH_SIZE) }))
+    .query(({ ctx: { services, callerId }, input }) =>
+      Promise.all(
+        input.mediaIds.map(async (mediaId) =>
+          createUploadState(mediaId, await readOwnMedia(services, callerId, mediaId)),
+        ),
+      ),
+    ),
+
+  /** Hides the item in any status, since a cancellation can arrive after processing has finished. */
+  cancelUpload: memberProcedure
+    .input(mediaInputSchema)
+    .mutation(async ({ ctx: { services, callerId }, input: { mediaId } }) => {
+      const media = await writeMedia(services.firestore, mediaId, (current) =>
+        current?.ownerId === callerId ? { ...current, deletedAt: Timestamp.fromMillis(0) } : null,
+      );
+      if (media?.ownerId === callerId)
+        await services.taskScheduler.enqueueTask({ type: 'purgeMedia', mediaId });
+    }),
+});
