@@ -1,0 +1,80 @@
+import { SIZES } from '@/lib/theme/metrics';
+
+export interface Dimensions {
+  width: number;
+  height: number;
+}
+
+export interface JustifiedRow<Item> {
+  height: number;
+  tiles: { item: Item; width: number }[];
+}
+
+/** Beyond these, a tile would be too thin to tap. The picture is then fitted inside the tile, never cropped. */
+const MIN_TILE_ASPECT_RATIO = 0.3;
+const MAX_TILE_ASPECT_RATIO = 6;
+
+/** The sum of aspect ratios that a full row aims for: two landscape or four portrait pictures. */
+const TARGET_ROW_ASPECT_RATIO = 2.7;
+const MAX_LAST_ROW_HEIGHT_RATIO = 0.8;
+const MAX_POST_ROW_HEIGHT_RATIO = 4 / 3;
+
+export function getTileAspectRatio({ width, height }: Dimensions): number {
+  if (width <= 0 || height <= 0) return 1;
+  return Math.min(Math.max(width / height, MIN_TILE_ASPECT_RATIO), MAX_TILE_ASPECT_RATIO);
+}
+
+function sumAspectRatios(items: Dimensions[]): number {
+  return items.reduce((sum, item) => sum + getTileAspectRatio(item), 0);
+}
+
+/** Fills `rowWidth` at the items' true aspect ratios, unless that would be higher than `maxHeight`. */
+function createRow<Item extends Dimensions>(
+  items: Item[],
+  rowWidth: number,
+  maxHeight = Infinity,
+): JustifiedRow<Item> {
+  const height = Math.min(
+    (rowWidth - SIZES.mediaGap * (items.length - 1)) / sumAspectRatios(items),
+    maxHeight,
+  );
+  return { height, tiles: items.map((item) => ({ item, width: height * getTileAspectRatio(item) })) };
+}
+
+/** Breaks items into rows in one pass. Appending items changes only the last row. */
+export function createJustifiedRows<Item extends Dimensions>(
+  items: Item[],
+  rowWidth: number,
+): JustifiedRow<Item>[] {
+  const rows: JustifiedRow<Item>[] = [];
+  let rowItems: Item[] = [];
+  for (const item of items) {
+    const isCloserWithoutItem =
+      sumAspectRatios(rowItems) + getTileAspectRatio(item) / 2 > TARGET_ROW_ASPECT_RATIO;
+    if (rowItems.length > 0 && isCloserWithoutItem) {
+      rows.push(createRow(rowItems, rowWidth));
+      rowItems = [];
+    }
+    rowItems.push(item);
+  }
+  if (rowItems.length > 0) rows.push(createRow(rowItems, rowWidth, rowWidth * MAX_LAST_ROW_HEIGHT_RATIO));
+  return rows;
+}
+
+/** Lays out the up to four previews of a timeline card, larger than a journal would. */
+export function createPostRows<Item extends Dimensions>(
+  items: Item[],
+  rowWidth: number,
+): JustifiedRow<Item>[] {
+  const isOneRow = items.length <= 2 || sumAspectRatios(items) <= TARGET_ROW_ASPECT_RATIO;
+  const hasLandscapeLead = items.length === 3 && sumAspectRatios(items.slice(0, 1)) >= 1;
+  const splitIndex = hasLandscapeLead ? 1 : 2;
+  const groups = isOneRow ? [items] : [items.slice(0, splitIndex), items.slice(splitIndex)];
+  return groups.map((group) => createRow(group, rowWidth, rowWidth * MAX_POST_ROW_HEIGHT_RATIO));
+}
+
+/** Returns the largest size with the aspect ratio of `content` that fits in `frame`. */
+export function fitInside(content: Dimensions, frame: Dimensions): Dimensions {
+  const scale = Math.min(frame.width / content.width, frame.height / content.height);
+  return { width: content.width * scale, height: content.height * scale };
+}

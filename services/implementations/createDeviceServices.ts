@@ -1,0 +1,16 @@
+import { deviceFileStore } from './deviceFileStore';
+import { deviceFileUploader } from './deviceFileUploader';
+import { deviceLocationService } from './deviceLocationService';
+import { deviceMediaSaver } from './deviceMediaSaver';
+import { deviceNetworkMonitor } from './deviceNetworkMonitor';
+import type { DeviceServices } from '@/services/interfaces/AppServices';
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    fileStore: deviceFileStore,
+    fileUploader: deviceFileUploader,
+    locationService: deviceLocationService,
+    mediaSaver: deviceMediaSaver,
+    networkMonitor: deviceNetworkMonitor,
+  };
+}

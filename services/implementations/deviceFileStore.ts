@@ -1,0 +1,30 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { LocalFileStore } from '@/services/interfaces/LocalFileStore';
+
+function getStoreDirectory(): Directory {
+  return new Directory(Paths.document, 'uploads');
+}
+
+export const deviceFileStore: LocalFileStore = {
+  async importFile(sourceUri, fileName) {
+    const directory = getStoreDirectory();
+    directory.create({ idempotent: true });
+    const file = new File(directory, fileName);
+    await new File(sourceUri).move(file);
+    return file.size;
+  },
+
+  getFileUri(fileName) {
+    const file = new File(getStoreDirectory(), fileName);
+    return file.exists ? file.uri : null;
+  },
+
+  async deleteFile(fileName) {
+    const file = new File(getStoreDirectory(), fileName);
+    if (file.exists) file.delete();
+  },
+
+  async getFreeByteCount() {
+    return Paths.availableDiskSpace;
+  },
+};

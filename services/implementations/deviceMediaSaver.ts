@@ -1,0 +1,17 @@
+import { File, Paths } from 'expo-file-system';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import type { MediaSaver } from '@/services/interfaces/MediaSaver';
+
+export const deviceMediaSaver: MediaSaver = {
+  async saveToLibrary(url, fileName) {
+    const isWriteOnly = true;
+    if (!(await requestPermissionsAsync(isWriteOnly)).granted) return 'refused';
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), { idempotent: true });
+    try {
+      await Asset.create(file.uri);
+      return 'saved';
+    } finally {
+      file.delete();
+    }
+  },
+};

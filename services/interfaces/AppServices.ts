@@ -1,0 +1,24 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { FileUploader } from './FileUploader';
+import type { LocalFileStore } from './LocalFileStore';
+import type { LocationService } from './LocationService';
+import type { MediaSaver } from './MediaSaver';
+import type { NetworkMonitor } from './NetworkMonitor';
+
+export interface BackendServices {
+  auth: Auth;
+  firestore: Firestore;
+  apiUrl: string;
+}
+
+export interface DeviceServices {
+  fileStore: LocalFileStore;
+  fileUploader: FileUploader;
+  locationService: LocationService;
+  mediaSaver: MediaSaver;
+  networkMonitor: NetworkMonitor;
+}
+
+/** Everything that an entry point hands to the app. */
+export interface AppServices extends BackendServices, DeviceServices {}

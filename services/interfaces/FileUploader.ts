@@ -1,0 +1,14 @@
+export interface TransferOptions {
+  onProgress: (sentByteCount: number) => void;
+  signal?: AbortSignal;
+}
+
+export interface TransferResponse {
+  status: number;
+  body: string;
+}
+
+export interface FileUploader {
+  /** Streams a local file as the body of a PUT. Resolves for any HTTP status, and rejects without a response. */
+  putFile(uri: string, url: string, options: TransferOptions): Promise<TransferResponse>;
+}

@@ -1,0 +1,16 @@
+export interface MediaStore {
+  /** Sends the file byte for byte to the staging key of an upload record. */
+  putOriginal(
+    uri: string,
+    key: string,
+    onProgress: (sentByteCount: number) => void,
+    signal?: AbortSignal,
+  ): Promise<void>;
+  /** Returns a signed URL, if the caller may have the object. */
+  getUrl(key: string): Promise<string>;
+  /** Removes the upload that owns `key`, with its record. */
+  remove(key: string): Promise<void>;
+}
+
+/** The signature expired before the transfer started. A new URL fixes it. */
+export class ExpiredUrlError extends Error {}

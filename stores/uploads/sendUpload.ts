@@ -1,0 +1,62 @@
+import type { UploadItem, UploadPost } from './uploadRecords';
+import type { UploadState } from '@/domain/media/mediaViews';
+import { getStagingKey } from '@/domain/media/storageKeys';
+import { getDeviceTimeZone } from '@/lib/formatting/timeZones';
+import { getApiErrorCode, isConnectionError, UserFacingError } from '@/services/api/apiErrors';
+import type { ApiClient } from '@/services/api/createApiClient';
+import type { TransferOptions } from '@/services/interfaces/FileUploader';
+import type { LocalFileStore } from '@/services/interfaces/LocalFileStore';
+import { ExpiredUrlError, type MediaStore } from '@/services/interfaces/MediaStore';
+
+export interface UploadServices {
+  api: ApiClient;
+  mediaStore: MediaStore;
+  fileStore: LocalFileStore;
+}
+
+/** Takes an item from wherever the server has it to `processing`. Every step is safe to repeat. */
+export async function sendUpload(
+  { api, mediaStore, fileStore }: UploadServices,
+  post: UploadPost,
+  item: UploadItem,
+  { onProgress, signal }: TransferOptions,
+): Promise<UploadState> {
+  const state = await api.uploads.createUpload.mutate({
+    mediaId: item.id,
+    postId: post.id,
+    purpose: post.purpose,
+    kind: item.kind,
+    selectionIndex: item.selectionIndex,
+    byteCount: item.byteCount,
+    deviceTimeZone: getDeviceTimeZone(),
+    details: post.details,
+  });
+
+  if (state.status === 'uploading') {
+    const uri = fileStore.getFileUri(item.fileName);
+    if (!uri)
+      throw new UserFacingError(
+        `fileName ${item.fileName} does not exist`,
+        'This file is no longer on your phone.',
+      );
+    await mediaStore.putOriginal(uri, getStagingKey(item.id), onProgress, signal);
+  }
+  if (signal?.aborted) return state;
+  return api.uploads.completeUpload.mutate({ mediaId: item.id });
+}
+
+/** `interruption` is not the item's fault and is not counted. `rejection` is final. */
+export type UploadErrorKind = 'interruption' | 'failure' | 'rejection';
+
+export async function classifyUploadError(api: ApiClient, error: unknown): Promise<UploadErrorKind> {
+  const code = getApiErrorCode(error);
+  if (isConnectionError(error) || error instanceof ExpiredUrlError || code === 'UNAUTHORIZED')
+    return 'interruption';
+  if (error instanceof UserFacingError || code === 'BAD_REQUEST') return 'rejection';
+  if (code) return 'failure';
+  // A broken transfer looks the same whether the store or the network broke it. The API's answer tells them apart.
+  return api.uploads.getUploadStates.query({ mediaIds: [] }).then(
+    () => 'failure',
+    (probeError: unknown) => (isConnectionError(probeError) ? 'interruption' : 'failure'),
+  );
+}
