@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { TabNavigator } from './TabNavigator';
+import type { MemberRoutes } from './routes';
+import { ComposeScreen } from '@/app/create/ComposeScreen';
+import { EditProfileScreen } from '@/app/profile/EditProfileScreen';
+import { ProfileScreen } from '@/app/profile/ProfileScreen';
+import { UploadsScreen } from '@/app/uploads/UploadsScreen';
+import { MediaScreen } from '@/app/viewer/MediaScreen';
+import { ViewerScreen } from '@/app/viewer/ViewerScreen';
+
+const Stack = createNativeStackNavigator<MemberRoutes>();
+
+export function MemberNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Profile" component={ProfileScreen} getId={({ params }) => params.handle} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Uploads" component={UploadsScreen} />
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+        <Stack.Screen name="Compose" component={ComposeScreen} />
+      </Stack.Group>
+      <Stack.Group screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}>
+        <Stack.Screen name="Viewer" component={ViewerScreen} />
+        <Stack.Screen name="Media" component={MediaScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
+import type { MemberRoutes } from './routes';
+import { LINK_PREFIX } from '@/lib/links/appLinks';
+
+export const LINKING: LinkingOptions<MemberRoutes> = {
+  prefixes: [LINK_PREFIX],
+  // This is the most recent link, so one that was opened while signed out continues after sign-in.
+  getInitialURL: getLinkingURL,
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Timeline: '', Search: 'search', Journal: 'journal' } },
+      Profile: 'journal/:handle',
+      Media: 'media/:mediaId',
+      Compose: 'compose',
+      Uploads: 'uploads',
+    },
+  },
+};

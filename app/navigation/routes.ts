@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccountSummary } from '@/domain/accounts/accountViews';
+import type { MediaView } from '@/domain/media/mediaViews';
+import type { MediaFilter } from '@/hooks/media/useMediaQueries';
+
+export type AuthRoutes = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  ResetPassword: { email: string };
+};
+
+export type TabRoutes = {
+  Timeline: undefined;
+  Search: undefined;
+  Journal: undefined;
+};
+
+export type MemberRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Profile: { handle: string };
+  EditProfile: undefined;
+  Compose: undefined;
+  Uploads: undefined;
+  /** `previewMedia` is shown until the list has loaded. */
+  Viewer: { owner: AccountSummary; filter: MediaFilter; mediaId: string; previewMedia?: MediaView[] };
+  Media: { mediaId: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<AuthRoutes, Name>;
+export type MemberScreenProps<Name extends keyof MemberRoutes> = NativeStackScreenProps<MemberRoutes, Name>;
+
+// Types `useNavigation()` in components, which do not import from app/.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
+    interface RootParamList extends MemberRoutes {}
+  }
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccountRow } from '@/components/accounts/AccountRow';
+import { AudienceBadge } from '@/components/audience/AudienceBadge';
+import { MediaBadge } from '@/components/media/MediaBadge';
+import { MediaCaption } from '@/components/media/MediaCaption';
+import { MediaRow } from '@/components/media/MediaRow';
+import { MediaTile } from '@/components/media/MediaTile';
+import type { TimelinePost } from '@/domain/media/mediaViews';
+import { formatTimeAgo } from '@/lib/formatting/dates';
+import { formatCount, formatNumber, joinDetails } from '@/lib/formatting/numbers';
+import { createPostRows } from '@/lib/layout/justifiedRows';
+import { SPACING } from '@/lib/theme/metrics';
+
+export const TimelineCard = memo(function TimelineCard({
+  post,
+}: {
+  post: TimelinePost;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const { owner, previewMedia, mediaCount } = post;
+  const [leadMedia] = previewMedia;
+  if (!leadMedia) return null;
+  const remainingCount = mediaCount - previewMedia.length;
+
+  return (
+    <View testID="timeline-card" style={styles.card}>
+      <AccountRow
+        account={owner}
+        avatarShape="square"
+        detail={joinDetails(
+          leadMedia.locationName,
+          formatTimeAgo(leadMedia.uploadedAtMs),
+          mediaCount > 1 && formatCount(mediaCount, 'photo'),
+        )}
+        onPress={() => navigation.navigate('Profile', { handle: owner.handle })}
+      >
+        <AudienceBadge privacy={leadMedia.privacy} />
+      </AccountRow>
+      {createPostRows(previewMedia, width).map((row, index) => (
+        <MediaRow
+          key={index}
+          row={row}
+          isCentered
+          renderTile={(media, size) => (
+            <MediaTile
+              media={media}
+              {...size}
+              onPress={() =>
+                navigation.navigate('Viewer', {
+                  owner,
+                  filter: { ownerId: owner.id, postId: post.id },
+                  mediaId: media.id,
+                  previewMedia,
+                })
+              }
+            >
+              {remainingCount > 0 && media === previewMedia.at(-1) && (
+                <MediaBadge corner="topRight" label={`+${formatNumber(remainingCount)}`} />
+              )}
+            </MediaTile>
+          )}
+        />
+      ))}
+      <View style={styles.footer}>
+        <MediaCaption media={leadMedia} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xs },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,126 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { OptionGroup, OptionRow } from './OptionRow';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+export interface Confirmation {
+  title: string;
+  /** Says what is lost. */
+  message: string;
+  confirmLabel: string;
+}
+
+export interface SheetAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isDestructive?: boolean;
+  /** Asked in the same sheet before `onPress` runs. */
+  confirmation?: Confirmation;
+}
+
+interface DisclosureProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Defers an action until the sheet has closed, so that the action can open a picker, a screen or a sheet. */
+function useDeferredAction(onClose: () => void): {
+  closeAndRun: (action: () => void) => void;
+  runDeferred: () => void;
+} {
+  const deferredAction = useRef<(() => void) | null>(null);
+  return {
+    closeAndRun: (action) => {
+      deferredAction.current = action;
+      onClose();
+    },
+    runDeferred: () => {
+      deferredAction.current?.();
+      deferredAction.current = null;
+    },
+  };
+}
+
+function ConfirmationBody({
+  message,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+}: Confirmation & { onConfirm: () => void; onCancel: () => void }): ReactElement {
+  return (
+    <>
+      <Text color="textSecondary" isCentered>
+        {message}
+      </Text>
+      <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
+      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+    </>
+  );
+}
+
+export function ConfirmSheet({
+  isOpen,
+  onClose,
+  onConfirm,
+  ...confirmation
+}: DisclosureProps & Confirmation & { onConfirm: () => void }): ReactElement {
+  const { closeAndRun, runDeferred } = useDeferredAction(onClose);
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} onClosed={runDeferred} title={confirmation.title}>
+      <ConfirmationBody {...confirmation} onConfirm={() => closeAndRun(onConfirm)} onCancel={onClose} />
+    </Sheet>
+  );
+}
+
+export function ActionSheet({
+  isOpen,
+  onClose,
+  title,
+  actions,
+}: DisclosureProps & { title?: string; actions: SheetAction[] }): ReactElement {
+  const { closeAndRun, runDeferred } = useDeferredAction(onClose);
+  const [confirmingAction, setConfirmingAction] = useState<SheetAction | null>(null);
+
+  function handleClosed(): void {
+    setConfirmingAction(null);
+    runDeferred();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onClosed={handleClosed}
+      title={confirmingAction?.confirmation?.title ?? title}
+    >
+      {confirmingAction?.confirmation ? (
+        <ConfirmationBody
+          {...confirmingAction.confirmation}
+          onConfirm={() => closeAndRun(confirmingAction.onPress)}
+          onCancel={onClose}
+        />
+      ) : (
+        <ScrollView>
+          <OptionGroup>
+            {actions.map((action) => (
+              <OptionRow
+                key={action.label}
+                icon={action.icon}
+                label={action.label}
+                isDestructive={action.isDestructive}
+                accessory={null}
+                onPress={() =>
+                  action.confirmation ? setConfirmingAction(action) : closeAndRun(action.onPress)
+                }
+              />
+            ))}
+          </OptionGroup>
+        </ScrollView>
+      )}
+    </Sheet>
+  );
+}

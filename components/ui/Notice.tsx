@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
+import { RADII, SIZES, SPACING } from '@/lib/theme/metrics';
+import { getErrorMessage } from '@/services/api/apiErrors';
+import { openAppSettings } from '@/services/permissions/openAppSettings';
+
+interface NoticeProps {
+  icon: IconName;
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline note. */
+export function Notice({ icon, message, isError, action }: NoticeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role={isError ? 'alert' : undefined} style={[styles.notice, isError && styles.errorNotice]}>
+      <Icon name={icon} color={isError ? 'danger' : 'accentText'} />
+      <Text variant="footnote" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} variant="link" isCompact style={styles.action} />}
+    </View>
+  );
+}
+
+/** A failed request, beside the input that is kept. */
+export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () => void }): ReactElement {
+  return (
+    <Notice
+      icon="alert-circle-outline"
+      isError
+      message={getErrorMessage(error)}
+      action={onRetry && { label: 'Retry', onPress: onRetry }}
+    />
+  );
+}
+
+export function PermissionNotice({ message }: { message: string }): ReactElement {
+  return (
+    <Notice
+      icon="lock-closed-outline"
+      message={message}
+      action={{ label: 'Open Settings', onPress: openAppSettings }}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: colors.accentSurface,
+  },
+  errorNotice: { backgroundColor: colors.dangerSurface },
+  message: { flex: 1, paddingVertical: SPACING.md },
+  action: { paddingHorizontal: 0 },
+}));

@@ -1,0 +1,13 @@
+import type { ProfileView } from '@/domain/accounts/accountViews';
+import { PAGE_OPTIONS, usePagedQuery, type PagedQuery } from '@/hooks/queries/usePagedQuery';
+import { useSession } from '@/hooks/session/useSession';
+
+export function useAccountSearchQuery(text: string): PagedQuery<ProfileView> {
+  const { trpc } = useSession();
+  return usePagedQuery(
+    trpc.search.findAccounts.infiniteQueryOptions(
+      { text },
+      { ...PAGE_OPTIONS, meta: { isPersisted: false } },
+    ),
+  );
+}

@@ -1,0 +1,5 @@
+import { useConnectivityStore } from '@/stores/connectivityStore';
+
+export function useIsOffline(): boolean {
+  return useConnectivityStore((state) => !state.isNetworkConnected || !state.isServerReachable);
+}
