@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { getReactNativePersistence } from 'firebase/auth';
+import type { ReactElement } from 'react';
+import { connectToEmulators } from './connectToEmulators';
+import { App } from '@/app/App';
+import { getDevAddresses } from '@/dev/addresses';
+import { createDeviceServices } from '@/services/implementations/createDeviceServices';
+import type { AppServices } from '@/services/interfaces/AppServices';
+
+const [host = '', port] = (Constants.expoConfig?.hostUri ?? '').split(':');
+const addresses = getDevAddresses(host, Number(port));
+
+const services: AppServices = {
+  ...connectToEmulators(addresses, getReactNativePersistence(AsyncStorage)),
+  ...createDeviceServices(),
+};
+
+export default function PhoneRoot(): ReactElement {
+  return <App services={services} />;
+}

@@ -1,0 +1,35 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { use, type ReactElement } from 'react';
+import { BrowserFileStore } from './BrowserFileStore';
+import { browserFileUploader } from './browserFileUploader';
+import { browserLocationService } from './browserLocationService';
+import { browserMediaSaver } from './browserMediaSaver';
+import { browserNetworkMonitor } from './browserNetworkMonitor';
+import { App } from '@/app/App';
+import { getDevAddresses } from '@/dev/addresses';
+import { connectToEmulators } from '@/dev/app/connectToEmulators';
+import type { AppServices } from '@/services/interfaces/AppServices';
+
+async function createBrowserServices(): Promise<AppServices> {
+  const addresses = getDevAddresses(location.hostname, Number(location.port));
+  return {
+    ...connectToEmulators(addresses, browserLocalPersistence),
+    fileStore: await BrowserFileStore.open(),
+    fileUploader: browserFileUploader,
+    locationService: browserLocationService,
+    mediaSaver: browserMediaSaver,
+    networkMonitor: browserNetworkMonitor,
+  };
+}
+
+// A phone draws no focus outline or scroll bar, and has no text selection or image dragging under a finger.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>input,textarea,[tabindex="-1"]{outline:none} *{scrollbar-width:none} img{-webkit-user-drag:none;user-select:none}</style>',
+);
+
+const servicesPromise = createBrowserServices();
+
+export default function BrowserRoot(): ReactElement {
+  return <App services={use(servicesPromise)} />;
+}

@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/](\.state|\.ci|test-results|screenshots)[\\/]/,
+].flat();
+
+module.exports = config;
