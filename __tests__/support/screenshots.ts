@@ -1,0 +1,30 @@
+/** Long enough for a transition and an image's fade. Screenshots assert nothing, so they can wait on time. */
+const SETTLE_TIME_MS = 600;
+
+/** Gives the page a phone's safe area and, with SCREEN_WIDTH set, another width than 390 points. */
+export async function preparePhone(page) {
+  const width = Number(process.env.SCREEN_WIDTH ?? 390);
+  await page.setViewportSize({ width, height: width < 360 ? 640 : 844 });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 24 } });
+}
+
+/** Writes screenshots/<name>.light.png and screenshots/<name>.dark.png. */
+export async function captureScreen(page, name) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(SETTLE_TIME_MS);
+    await page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
+  }
+}
+
+/** Makes the API hang or fail for procedures that match `pattern`. Returns a function that restores it. */
+export async function breakProcedure(page, pattern, behavior) {
+  const urlPattern = new RegExp(`/api/.*${pattern}`);
+  await page.route(urlPattern, (route) =>
+    behavior === 'fail'
+      ? route.fulfill({ status: 502, headers: { 'Access-Control-Allow-Origin': '*' }, body: '' })
+      : undefined,
+  );
+  return () => page.unroute(urlPattern);
+}
