@@ -8,6 +8,7 @@ export function getBundleOptions(entryPath: string, outputDirectory: string): Bu
     entryPoints: [entryPath],
     outfile: path.join(outputDirectory, 'index.js'),
     bundle: true,
+    sourcemap: true,
     platform: 'node',
     target: 'node20',
     external: Object.keys(functionsPackage.dependencies),

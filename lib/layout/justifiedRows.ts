@@ -41,7 +41,7 @@ function createRow<Item extends Dimensions>(
   return { height, tiles: items.map((item) => ({ item, width: height * getTileAspectRatio(item) })) };
 }
 
-/** Breaks items into rows in one pass. Appending items changes only the last row. */
+/** Breaks items into rows in one pass. Appending items changes only the last two rows. */
 export function createJustifiedRows<Item extends Dimensions>(
   items: Item[],
   rowWidth: number,
@@ -57,8 +57,15 @@ export function createJustifiedRows<Item extends Dimensions>(
     }
     rowItems.push(item);
   }
-  if (rowItems.length > 0) rows.push(createRow(rowItems, rowWidth, rowWidth * MAX_LAST_ROW_HEIGHT_RATIO));
-  return rows;
+  if (rowItems.length === 0) return rows;
+
+  // A last row that is too narrow to fill the width joins the row before it.
+  const isTooNarrow = sumAspectRatios(rowItems) < 1 / MAX_LAST_ROW_HEIGHT_RATIO;
+  const previousItems = (isTooNarrow && rows.pop()?.tiles.map((tile) => tile.item)) || [];
+  return [
+    ...rows,
+    createRow([...previousItems, ...rowItems], rowWidth, rowWidth * MAX_LAST_ROW_HEIGHT_RATIO),
+  ];
 }
 
 /** Lays out the up to four previews of a timeline card, larger than a journal would. */
