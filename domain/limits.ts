@@ -11,12 +11,22 @@ export const MAX_BIO_LENGTH = 300;
 export const MAX_WEBSITE_LENGTH = 200;
 
 export const MAX_CAPTION_LENGTH = 2200;
+export const MAX_ALT_TEXT_LENGTH = 1000;
 export const MAX_KEYWORD_COUNT = 30;
 export const MAX_KEYWORD_LENGTH = 50;
 export const MAX_LOCATION_NAME_LENGTH = 100;
 
 export const MAX_AUDIENCE_CIRCLES = 20;
 export const MAX_AUDIENCE_ACCOUNTS = 200;
+
+export const MAX_ALBUM_TITLE_LENGTH = 80;
+export const MAX_REORDERED_ALBUMS = 400;
+export const MAX_SELECTION_SIZE = 200;
+
+export const MAX_CIRCLE_NAME_LENGTH = 40;
+export const MAX_CIRCLE_COUNT = 100;
+export const MAX_CIRCLE_MEMBERS = 5000;
+export const MAX_CIRCLES_PER_MEMBER = 25;
 
 export const MAX_CONCURRENT_UPLOADS = 4;
 export const MAX_UPLOAD_FAILURES = 3;
@@ -28,4 +38,5 @@ export const DELETED_MEDIA_RETENTION_DAYS = 30;
 export const TIMELINE_PAGE_SIZE = 20;
 export const TIMELINE_PREVIEW_COUNT = 4;
 export const MEDIA_PAGE_SIZE = 60;
+export const ALBUM_PAGE_SIZE = 24;
 export const ACCOUNT_PAGE_SIZE = 20;

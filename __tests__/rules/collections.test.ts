@@ -14,10 +14,15 @@ import { getClient, getOutcome, seedDocuments } from '@/__tests__/support/testRu
 /** Every collection that only the server writes, with what the owner of its document may do. */
 const SERVER_DOCUMENTS = [
   ['accounts/owner', ['get']],
+  ['accounts/owner/albumCounts/album', []],
   ['accounts/owner/relationships/other', []],
   ['accounts/owner/timelineEntries/post', []],
   ['albums/album', ['get', 'list']],
+  ['blocks/owner_other', []],
+  ['circleMembers/circle_other', []],
+  ['circles/circle', []],
   ['deletedAccounts/gone', []],
+  ['followRequests/other_owner', []],
   ['follows/owner_other', []],
   ['handles/owner', []],
   ['media/media', ['get', 'list']],

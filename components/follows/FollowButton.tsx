@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import type { ProfileView } from '@/domain/accounts/accountViews';
-import { useFollowMutation } from '@/hooks/follows/useFollowMutation';
+import type { FollowStatus, ProfileView } from '@/domain/accounts/accountViews';
+import { getFollowStatus, useFollowMutation } from '@/hooks/follows/useFollowMutation';
+
+const ACTION_LABELS: Record<FollowStatus, string> = {
+  none: 'Become a fan of',
+  requested: 'Withdraw your request to',
+  following: 'Stop being a fan of',
+};
 
 export function FollowButton({
   profile,
@@ -12,17 +18,15 @@ export function FollowButton({
   style?: StyleProp<ViewStyle>;
 }): ReactElement {
   const followMutation = useFollowMutation();
-  const { id: accountId, displayName, isFollowedByViewer } = profile;
+  const status = getFollowStatus(profile);
   return (
     <Button
-      label="Fan"
-      accessibilityLabel={
-        isFollowedByViewer ? `Stop being a fan of ${displayName}` : `Become a fan of ${displayName}`
-      }
-      icon={isFollowedByViewer ? 'checkmark' : undefined}
-      variant={isFollowedByViewer ? 'secondary' : 'primary'}
+      label={status === 'requested' ? 'Requested' : 'Fan'}
+      accessibilityLabel={`${ACTION_LABELS[status]} ${profile.displayName}`}
+      icon={status === 'following' ? 'checkmark' : undefined}
+      variant={status === 'none' ? 'primary' : 'secondary'}
       isCompact
-      onPress={() => followMutation.mutate({ accountId, isFollowing: !isFollowedByViewer })}
+      onPress={() => followMutation.mutate({ profile, isFollowing: status === 'none' })}
       style={[styles.button, style]}
     />
   );

@@ -10,6 +10,8 @@ export interface AccountSummary {
   avatar: SignedFile | null;
 }
 
+export type FollowStatus = 'none' | 'requested' | 'following';
+
 export interface ProfileView extends AccountSummary {
   accountType: AccountType;
   bio: string;
@@ -17,6 +19,9 @@ export interface ProfileView extends AccountSummary {
   followerCount: number;
   isFollowedByViewer: boolean;
   isFollowingViewer: boolean;
+  isFollowApprovalRequired: boolean;
+  /** The viewer's request to follow is waiting for approval. */
+  isFollowRequested: boolean;
 }
 
 export interface AccountSettings {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '@/domain/identifiers';
 import { MAX_SELECTION_INDEX } from '@/domain/journal/journalDate';
 import {
+  MAX_ALT_TEXT_LENGTH,
   MAX_CAPTION_LENGTH,
   MAX_KEYWORD_COUNT,
   MAX_KEYWORD_LENGTH,
@@ -34,11 +35,13 @@ export const keywordsSchema = z
   .max(MAX_KEYWORD_COUNT, `Add up to ${MAX_KEYWORD_COUNT} keywords.`);
 
 export const captionSchema = createTextSchema('A caption', MAX_CAPTION_LENGTH);
+export const altTextSchema = createTextSchema('Alt text', MAX_ALT_TEXT_LENGTH);
 export const locationNameSchema = createTextSchema('A location', MAX_LOCATION_NAME_LENGTH);
 
 /** What Compose sets for all the items of a post. */
 export const postDetailsSchema = z.object({
   caption: captionSchema.default(''),
+  altText: altTextSchema.default(''),
   keywords: keywordsSchema.default([]),
   locationName: locationNameSchema.default(''),
   isLocationShown: z.boolean().default(false),

@@ -1,7 +1,8 @@
 import type { MediaFailureReason } from './mediaFailures';
 import type { MediaKind, MediaStatus } from './mediaSchemas';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
-import type { PrivacyLevel } from '@/domain/visibility/audience';
+import type { AlbumReference } from '@/domain/albums/albumViews';
+import type { MediaAudience, PrivacyLevel } from '@/domain/visibility/audience';
 
 /** Ordered from the smallest to the largest. */
 export const RENDITION_NAMES = ['thumbnail', 'timeline', 'display'] as const;
@@ -23,6 +24,9 @@ export interface OwnerMediaDetails {
   originalKey: string;
   originalFormat: string;
   isLocationShown: boolean;
+  /** Null outside an album, and in a deleted one. */
+  album: AlbumReference | null;
+  audience: MediaAudience;
 }
 
 /** A ready item, as one viewer may see it. */
@@ -37,12 +41,18 @@ export interface MediaView {
   thumbHash: string;
   renditions: Record<RenditionName, RenditionView>;
   caption: string;
+  altText: string;
   keywords: string[];
   locationName: string;
   privacy: PrivacyLevel;
   journalDate: string;
   uploadedAtMs: number;
   ownerDetails: OwnerMediaDetails | null;
+}
+
+export interface DeletedMediaView extends MediaView {
+  /** The item can be restored until this time. */
+  expiresAtMs: number;
 }
 
 export interface TimelinePost {

@@ -1,58 +1,76 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import type { ProfileView } from '@/domain/accounts/accountViews';
+import type { FollowStatus, ProfileView } from '@/domain/accounts/accountViews';
 import { mapPageItems } from '@/hooks/queries/usePagedQuery';
 import { useSession } from '@/hooks/session/useSession';
 import type { AccountSession } from '@/stores/session/createAccountSession';
 import { showErrorToast } from '@/stores/toastStore';
 
 interface FollowChange {
-  accountId: string;
+  profile: ProfileView;
   isFollowing: boolean;
+}
+
+export function getFollowStatus({ isFollowedByViewer, isFollowRequested }: ProfileView): FollowStatus {
+  if (isFollowedByViewer) return 'following';
+  return isFollowRequested ? 'requested' : 'none';
+}
+
+function getExpectedStatus({ profile, isFollowing }: FollowChange): FollowStatus {
+  if (!isFollowing) return 'none';
+  return profile.isFollowApprovalRequired ? 'requested' : 'following';
 }
 
 function setCachedFollow(
   { trpc, queryClient }: AccountSession,
-  { accountId, isFollowing }: FollowChange,
+  accountId: string,
+  status: FollowStatus,
 ): void {
   function updateProfile<Profile extends ProfileView>(profile: Profile): Profile {
-    if (profile.id !== accountId || profile.isFollowedByViewer === isFollowing) return profile;
+    if (profile.id !== accountId) return profile;
+    const isFollowedByViewer = status === 'following';
     return {
       ...profile,
-      isFollowedByViewer: isFollowing,
-      followerCount: profile.followerCount + (isFollowing ? 1 : -1),
+      isFollowedByViewer,
+      isFollowRequested: status === 'requested',
+      followerCount: profile.followerCount + Number(isFollowedByViewer) - Number(profile.isFollowedByViewer),
     };
   }
   queryClient.setQueriesData<ProfileView>(
     trpc.accounts.getProfile.pathFilter(),
     (profile) => profile && updateProfile(profile),
   );
-  queryClient.setQueriesData(
-    trpc.search.findAccounts.pathFilter(),
-    mapPageItems<ProfileView>((profiles) => profiles.map(updateProfile)),
-  );
+  for (const filter of [trpc.search.findAccounts.pathFilter(), trpc.follows.pathFilter()]) {
+    queryClient.setQueriesData(
+      filter,
+      mapPageItems<ProfileView>((profiles) => profiles.map(updateProfile)),
+    );
+  }
 }
 
-export function useFollowMutation(): UseMutationResult<void, Error, FollowChange> {
+export function useFollowMutation(): UseMutationResult<FollowStatus, Error, FollowChange> {
   const session = useSession();
   const { api, trpc, queryClient } = session;
-  const mutation: UseMutationResult<void, Error, FollowChange> = useMutation({
+  const mutation: UseMutationResult<FollowStatus, Error, FollowChange> = useMutation({
     // Quick taps reach the server in the order in which they were made.
     scope: { id: 'follows' },
-    mutationFn: ({ accountId, isFollowing }) =>
-      (isFollowing ? api.follows.followAccount : api.follows.unfollowAccount).mutate({ accountId }),
+    mutationFn: ({ profile, isFollowing }) =>
+      (isFollowing ? api.follows.followAccount : api.follows.unfollowAccount).mutate({
+        accountId: profile.id,
+      }),
     onMutate: (change) => {
       void impactAsync(ImpactFeedbackStyle.Light);
-      setCachedFollow(session, change);
+      setCachedFollow(session, change.profile.id, getExpectedStatus(change));
     },
     onError: (error, change) => {
-      setCachedFollow(session, { ...change, isFollowing: !change.isFollowing });
+      setCachedFollow(session, change.profile.id, getFollowStatus(change.profile));
       showErrorToast(error, () => mutation.mutate(change));
     },
-    onSuccess: (_, change) => {
-      setCachedFollow(session, change);
+    onSuccess: (status, { profile }) => {
+      setCachedFollow(session, profile.id, status);
       void queryClient.invalidateQueries(trpc.timeline.pathFilter());
       void queryClient.invalidateQueries(trpc.media.pathFilter());
+      void queryClient.invalidateQueries(trpc.albums.pathFilter());
     },
   });
   return mutation;

@@ -7,6 +7,7 @@ export interface AccountDocument extends ProfileValues {
   handle: string;
   avatar: { mediaId: string; key: string; uploadedAt: Timestamp } | null;
   followerCount: number;
+  isFollowApprovalRequired: boolean;
   activeCircleIds: string[];
   searchTokens: string[];
   /** The handle. It orders search results. */

@@ -1,6 +1,7 @@
 import { getAccountSettingsRef } from './accountDocuments';
 import type { AccountSummary, OwnAccountView, ProfileView } from '@/domain/accounts/accountViews';
 import { AccessReader, type OwnerAccess } from '@/functions/src/access/AccessReader';
+import { getFollowId, getFollowRequests } from '@/functions/src/follows/followDocuments';
 import { signFile } from '@/functions/src/media/signFile';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
@@ -16,6 +17,15 @@ export async function createAccountSummary(
   };
 }
 
+async function hasFollowRequest(
+  { firestore }: ServerServices,
+  { ownerId, account, viewer }: OwnerAccess,
+): Promise<boolean> {
+  if (!account.isFollowApprovalRequired || viewer.relationship.isFollower) return false;
+  const requestId = getFollowId({ followerId: viewer.id, followeeId: ownerId });
+  return (await getFollowRequests(firestore).doc(requestId).get()).exists;
+}
+
 export async function createProfileView(services: ServerServices, access: OwnerAccess): Promise<ProfileView> {
   const { account, viewer } = access;
   return {
@@ -26,6 +36,8 @@ export async function createProfileView(services: ServerServices, access: OwnerA
     followerCount: account.followerCount,
     isFollowedByViewer: viewer.relationship.isFollower,
     isFollowingViewer: viewer.relationship.isFollowee,
+    isFollowApprovalRequired: account.isFollowApprovalRequired,
+    isFollowRequested: await hasFollowRequest(services, access),
   };
 }
 

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { getAccounts, getHandleRef } from './accountDocuments';
-import { createProfileView, readOwnAccountView } from './accountViews';
+import { createAccountSummary, createProfileView, readOwnAccountView } from './accountViews';
 import { setAvatar } from './avatars';
 import { createAccount } from './createAccount';
 import { handleSchema, newAccountSchema, profileSchema } from '@/domain/accounts/accountSchemas';
+import { idSchema } from '@/domain/identifiers';
 import { timeZoneSchema } from '@/domain/journal/journalDate';
+import { MAX_AUDIENCE_ACCOUNTS } from '@/domain/limits';
 import { createSearchTokens } from '@/domain/search/searchTokens';
 import { AccessReader } from '@/functions/src/access/AccessReader';
 import { createNotFoundError } from '@/functions/src/api/errors';
@@ -32,6 +34,19 @@ export const accountsRouter = createRouter({
       return createProfileView(
         services,
         await new AccessReader(services, callerId).requireOwnerAccess(claim.accountId),
+      );
+    }),
+
+  /** Leaves out the accounts that are missing or hidden from the caller. */
+  listSummaries: memberProcedure
+    .input(z.object({ accountIds: z.array(idSchema).max(MAX_AUDIENCE_ACCOUNTS) }))
+    .query(async ({ ctx: { services, callerId }, input }) => {
+      const reader = new AccessReader(services, callerId);
+      const accesses = await Promise.all(
+        input.accountIds.map((accountId) => reader.readOwnerAccess(accountId)),
+      );
+      return Promise.all(
+        accesses.filter((access) => access !== null).map((access) => createAccountSummary(services, access)),
       );
     }),
 

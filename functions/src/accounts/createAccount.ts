@@ -34,6 +34,7 @@ export async function createAccount(
       website: '',
       avatar: null,
       followerCount: 0,
+      isFollowApprovalRequired: false,
       activeCircleIds: [],
       searchTokens: createSearchTokens([handle]),
       sortKey: handle,

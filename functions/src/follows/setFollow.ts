@@ -1,4 +1,12 @@
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
+import {
+  createFollowDocument,
+  getFollowId,
+  getFollowRequests,
+  writeFollow,
+  type FollowPair,
+} from './followDocuments';
+import type { FollowStatus } from '@/domain/accounts/accountViews';
 import { AccessReader } from '@/functions/src/access/AccessReader';
 import { readRelationship, writeRelationship } from '@/functions/src/access/relationships';
 import { getAccounts } from '@/functions/src/accounts/accountDocuments';
@@ -6,18 +14,35 @@ import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 import { syncTimeline } from '@/functions/src/timeline/syncTimeline';
 
-interface FollowChange {
-  followerId: string;
-  followeeId: string;
-  isFollowing: boolean;
+/** `end` removes a follow or a request, on behalf of either account. */
+export type FollowAction = 'request' | 'approve' | 'end';
+
+async function readNextStatus(
+  { firestore }: ServerServices,
+  transaction: Transaction,
+  follow: FollowPair,
+  action: FollowAction,
+  isFollower: boolean,
+): Promise<FollowStatus> {
+  if (action === 'end') return 'none';
+  if (isFollower) return 'following';
+  if (action === 'approve') {
+    if (!(await transaction.get(getFollowRequests(firestore).doc(getFollowId(follow)))).exists)
+      throw createNotFoundError();
+    return 'following';
+  }
+  const followee = (await transaction.get(getAccounts(firestore).doc(follow.followeeId))).data();
+  return followee?.isFollowApprovalRequired ? 'requested' : 'following';
 }
 
-/** Starts or ends a follow. A repeated call leaves the count unchanged. */
+/** Returns the resulting status. A repeated call leaves the count unchanged. */
 export async function setFollow(
   services: ServerServices,
-  { followerId, followeeId, isFollowing }: FollowChange,
-): Promise<void> {
+  follow: FollowPair,
+  action: FollowAction,
+): Promise<FollowStatus> {
   const { firestore } = services;
+  const { followerId, followeeId } = follow;
   if (followerId === followeeId) {
     throw new ApiError({
       code: 'BAD_REQUEST',
@@ -30,36 +55,33 @@ export async function setFollow(
 
   const pair = { ownerId: followeeId, viewerId: followerId };
   const reversePair = { ownerId: followerId, viewerId: followeeId };
-  const isFollowedBack = await firestore.runTransaction(async (transaction) => {
+  const { status, isFollowedBack } = await firestore.runTransaction(async (transaction) => {
     const relationship = await readRelationship(firestore, transaction, pair);
     const reverseRelationship = await readRelationship(firestore, transaction, reversePair);
     if (relationship.isBlocked) throw createNotFoundError();
-    if (relationship.isFollower === isFollowing) return relationship.isFollowee;
+    const nextStatus = await readNextStatus(services, transaction, follow, action, relationship.isFollower);
 
-    const followRef = firestore.collection('follows').doc(`${followerId}_${followeeId}`);
-    if (isFollowing) {
-      transaction.set(followRef, {
-        followerId,
-        followeeId,
-        createdAt: Timestamp.fromDate(services.getCurrentTime()),
-      });
-    } else {
-      transaction.delete(followRef);
+    const requestRef = getFollowRequests(firestore).doc(getFollowId(follow));
+    if (nextStatus === 'requested')
+      transaction.set(requestRef, createFollowDocument(services.getCurrentTime(), follow));
+    else transaction.delete(requestRef);
+
+    const isFollower = nextStatus === 'following';
+    if (relationship.isFollower !== isFollower) {
+      writeFollow(services, transaction, follow, isFollower);
+      writeRelationship(
+        firestore,
+        transaction,
+        pair,
+        { ...relationship, isFollower },
+        reverseRelationship.circleIds,
+      );
     }
-    transaction.update(getAccounts(firestore).doc(followeeId), {
-      followerCount: FieldValue.increment(isFollowing ? 1 : -1),
-    });
-    writeRelationship(
-      firestore,
-      transaction,
-      pair,
-      { ...relationship, isFollower: isFollowing },
-      reverseRelationship.circleIds,
-    );
-    return relationship.isFollowee;
+    return { status: nextStatus, isFollowedBack: relationship.isFollowee };
   });
 
   // The first batch runs in the request, so the timeline's next page already has the new posts.
   await syncTimeline(services, pair);
   if (isFollowedBack) await services.taskScheduler.enqueueTask({ type: 'syncTimeline', ...reversePair });
+  return status;
 }

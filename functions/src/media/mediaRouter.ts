@@ -1,24 +1,33 @@
-import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { listMedia } from './listMedia';
 import { getMediaCollection } from './mediaDocuments';
 import { createMediaView } from './mediaViews';
 import { signFile } from './signFile';
-import { requireOwnMedia, writeMedia } from './writeMedia';
 import { idSchema } from '@/domain/identifiers';
 import { getMediaIdFromKey, STORAGE_KEY_PATTERN } from '@/domain/media/storageKeys';
 import { cursorSchema } from '@/domain/pagination';
+import { previewViewerSchema } from '@/domain/visibility/previewViewer';
 import { AccessReader } from '@/functions/src/access/AccessReader';
+import { createProfileReader } from '@/functions/src/access/createProfileReader';
 import { createAccountSummary } from '@/functions/src/accounts/accountViews';
 import { createNotFoundError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
+import { deleteMedia } from '@/functions/src/mediaEdits/deletedMedia';
 
 const mediaInputSchema = z.object({ mediaId: idSchema });
 
 export const mediaRouter = createRouter({
   listMedia: memberProcedure
-    .input(z.object({ ownerId: idSchema, postId: idSchema.optional(), cursor: cursorSchema }))
-    .query(({ ctx, input }) => listMedia(new AccessReader(ctx.services, ctx.callerId), input)),
+    .input(
+      z.object({
+        ownerId: idSchema,
+        postId: idSchema.optional(),
+        albumId: idSchema.optional(),
+        viewAs: previewViewerSchema.optional(),
+        cursor: cursorSchema,
+      }),
+    )
+    .query(async ({ ctx, input }) => listMedia(await createProfileReader(ctx, input.viewAs), input)),
 
   getMedia: memberProcedure.input(mediaInputSchema).query(async ({ ctx: { services, callerId }, input }) => {
     const reader = new AccessReader(services, callerId);
@@ -45,15 +54,7 @@ export const mediaRouter = createRouter({
       return signFile(services, key);
     }),
 
-  /** Hides the item at once. The daily job removes it after DELETED_MEDIA_RETENTION_DAYS. */
   deleteMedia: memberProcedure
     .input(mediaInputSchema)
-    .mutation(async ({ ctx: { services, callerId }, input }) => {
-      await writeMedia(services.firestore, input.mediaId, (document) => {
-        const media = requireOwnMedia(document, callerId);
-        return media.deletedAt
-          ? null
-          : { ...media, deletedAt: Timestamp.fromDate(services.getCurrentTime()) };
-      });
-    }),
+    .mutation(({ ctx, input }) => deleteMedia(ctx.services, ctx.callerId, [input.mediaId])),
 });

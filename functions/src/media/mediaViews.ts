@@ -1,14 +1,29 @@
 import type { MediaDocument, StoredRendition } from './mediaDocuments';
 import { signFile } from './signFile';
-import type { MediaView, RenditionView } from '@/domain/media/mediaViews';
+import type { MediaView, OwnerMediaDetails, RenditionView } from '@/domain/media/mediaViews';
 import { getStricterAudience } from '@/domain/visibility/audience';
 import type { AccessReader } from '@/functions/src/access/AccessReader';
+import { getAlbums, isOwnAlbum } from '@/functions/src/albums/albumDocuments';
 
 async function createRenditionView(
   reader: AccessReader,
   { key, width, height }: StoredRendition,
 ): Promise<RenditionView> {
   return { ...(await signFile(reader.services, key)), width, height };
+}
+
+/** An item of a deleted album is presented as outside any album, with the audience that still limits it. */
+async function readAccessDetails(
+  reader: AccessReader,
+  media: MediaDocument,
+): Promise<Pick<OwnerMediaDetails, 'album' | 'audience'>> {
+  const { albumId, audience } = media;
+  const album = albumId
+    ? await reader.readDocument(getAlbums(reader.services.firestore).doc(albumId))
+    : undefined;
+  if (albumId && isOwnAlbum(album, media.ownerId))
+    return { album: { id: albumId, title: album.title, audience: album.audience }, audience };
+  return { album: null, audience: getStricterAudience(audience, await reader.readAlbumAudience(media)) };
 }
 
 /** The only projection of a media document. Returns null unless the reader's viewer may see the item. */
@@ -33,6 +48,7 @@ export async function createMediaView(
       display: await createRenditionView(reader, output.renditions.display),
     },
     caption: media.caption,
+    altText: media.altText,
     keywords: media.keywords,
     locationName: isOwner || media.isLocationShown ? media.locationName : '',
     privacy: getStricterAudience(media.audience, await reader.readAlbumAudience(media)).privacy,
@@ -43,6 +59,7 @@ export async function createMediaView(
           originalKey: output.originalKey,
           originalFormat: output.originalFormat,
           isLocationShown: media.isLocationShown,
+          ...(await readAccessDetails(reader, media)),
         }
       : null,
   };

@@ -3,7 +3,7 @@ import { getMediaCollection, getPosts, type MediaDocument, type MediaFields } fr
 import { getStricterAudience, type Audience } from '@/domain/visibility/audience';
 import { getAudienceKeys } from '@/domain/visibility/audienceKeys';
 import { getAccessKey } from '@/functions/src/access/accessGroups';
-import { getAlbumAudience, getAlbums } from '@/functions/src/albums/albumDocuments';
+import { getAlbumAudience, getAlbumCountsRef, getAlbums } from '@/functions/src/albums/albumDocuments';
 import { createNotFoundError } from '@/functions/src/api/errors';
 
 function addIndexFields(media: MediaFields, albumAudience: Audience | null): MediaDocument {
@@ -28,10 +28,16 @@ function countListedMedia(
     { accessGroups: { [media.accessKey]: group }, ...(delta < 0 ? { isDistributed: false } : {}) },
     { merge: true },
   );
+  if (!media.albumId) return;
+  transaction.set(
+    getAlbumCountsRef(firestore, media.ownerId, media.albumId),
+    { accessGroups: { [media.accessKey]: group } },
+    { merge: true },
+  );
 }
 
 /**
- * Reads an item, applies `getNextFields` and writes the result with its index fields and its post's counts.
+ * Reads an item, applies `getNextFields` and writes the result with its index fields and its access groups.
  * Every change to a media document goes through here. Returning null from `getNextFields` changes nothing.
  */
 export function writeMedia(

@@ -1,4 +1,7 @@
+import type { AlbumTask } from '@/functions/src/albums/albumTasks';
+import type { BlockTask } from '@/functions/src/blocks/blockTasks';
+import type { CircleTask } from '@/functions/src/circles/circleTasks';
 import type { MediaTask } from '@/functions/src/media/mediaTasks';
 import type { TimelineTask } from '@/functions/src/timeline/timelineTasks';
 
-export type Task = MediaTask | TimelineTask;
+export type Task = AlbumTask | BlockTask | CircleTask | MediaTask | TimelineTask;
