@@ -2,6 +2,19 @@ export const BYTES_PER_MEGABYTE = 1_000_000;
 
 export const MAX_PHOTO_BYTES = 50 * BYTES_PER_MEGABYTE;
 export const MAX_PHOTO_PIXELS = 250_000_000;
+/** The editor holds two bitmaps of this size, of 100 MB each. */
+export const MAX_EDITED_PIXELS = 25_000_000;
+
+export const MAX_RECORDING_BYTES = 2000 * BYTES_PER_MEGABYTE;
+export const MAX_RECORDING_SEC = 600;
+/** Containers round a recording's length up to a whole frame or packet. */
+export const RECORDING_TOLERANCE_SEC = 1;
+export const MAX_VIDEO_PIXELS = 4096 * 2304;
+/** S3 requires at least 5 MiB. */
+export const UPLOAD_PART_BYTES = 8 * BYTES_PER_MEGABYTE;
+
+export const MAX_WATERMARK_LENGTH = 60;
+export const MAX_OVERLAY_TEXT_LENGTH = 200;
 
 export const MIN_HANDLE_LENGTH = 3;
 export const MAX_HANDLE_LENGTH = 30;

@@ -30,6 +30,8 @@ function createMemoryFileStore() {
       return Number(/bytes=(\d+)/.exec(sourceUri)?.[1] ?? 1000);
     },
     getFileUri: (fileName) => (fileNames.has(fileName) ? `file:///${fileName}` : null),
+    readBytes: jest.fn(async () => new Uint8Array()),
+    writeTemporaryFile: jest.fn(async (bytes, extension) => `file:///cache/${bytes.length}.${extension}`),
     deleteFile: async (fileName) => void fileNames.delete(fileName),
     getFreeByteCount: jest.fn(async () => 10 ** 10),
   };

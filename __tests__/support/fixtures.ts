@@ -36,6 +36,9 @@ export function createMediaView(id, overrides = {}) {
     width: 4000,
     height: 3000,
     thumbHash: '',
+    durationSec: null,
+    waveformPeaks: [],
+    photoDetails: null,
     renditions: {
       thumbnail: createRendition('thumbnail', 480),
       timeline: createRendition('timeline', 1080),

@@ -44,6 +44,9 @@ export interface PostOptions extends Partial<z.input<typeof postDetailsSchema>> 
   files: Buffer[];
   purpose?: MediaPurpose;
   kind?: MediaKind;
+  /** The editor's export of the first file. */
+  editedFile?: Buffer;
+  watermarkText?: string;
 }
 
 export interface UploadedPost {
@@ -55,12 +58,21 @@ export interface UploadedPost {
 export async function uploadPost(
   backend: InProcessBackend,
   member: Member,
-  { files, purpose = 'post', kind = 'photo', audience = { privacy: 'public' }, ...details }: PostOptions,
+  {
+    files,
+    purpose = 'post',
+    kind = 'photo',
+    editedFile,
+    watermarkText,
+    audience = { privacy: 'public' },
+    ...details
+  }: PostOptions,
 ): Promise<UploadedPost> {
   const postId = randomUUID();
   const mediaIds: string[] = [];
   for (const [selectionIndex, file] of files.entries()) {
     const mediaId = randomUUID();
+    const edited = selectionIndex === 0 ? editedFile : undefined;
     await member.api.uploads.createUpload({
       mediaId,
       postId,
@@ -68,10 +80,14 @@ export async function uploadPost(
       kind,
       selectionIndex,
       byteCount: file.length,
+      editedByteCount: edited?.length,
+      watermarkText,
       deviceTimeZone: 'UTC',
       details: { ...details, audience },
     });
     await backend.services.objectStore.writeObject(getStagingKey(mediaId), file, 'application/octet-stream');
+    if (edited)
+      await backend.services.objectStore.writeObject(getStagingKey(mediaId, 'edited'), edited, 'image/jpeg');
     await member.api.uploads.completeUpload({ mediaId });
     mediaIds.push(mediaId);
   }

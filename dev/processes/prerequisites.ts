@@ -5,6 +5,8 @@ import which from 'which';
 const INSTALL_HINTS = {
   java: 'Install Java 17 or later.',
   firebase: 'Install the Firebase CLI: npm install --global firebase-tools@14',
+  ffmpeg: 'Install ffmpeg 4.4 or later, with libx264 and libzimg.',
+  ffprobe: 'Install ffmpeg, which includes it.',
 };
 
 export type ProgramName = keyof typeof INSTALL_HINTS;

@@ -1,9 +1,16 @@
-import { open, rm, stat } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { getObjectPath, readSigningSecret, signRequest, writeObjectFile } from './objectFiles';
 import { readStoreMode } from './storeMode';
 import { SIGNED_URL_LIFETIME_SEC } from '@/domain/limits';
-import type { ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
+import type { ObjectPart, ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
+
+/** Each finished part is an object under this prefix, named for its number. */
+function getPartPrefix(uploadId: string): string {
+  return `parts/${uploadId}/`;
+}
 
 /** Keeps objects in `directory`. Its signed URLs address the object server at `serverUrl`. */
 export class LocalObjectStore implements ObjectStore {
@@ -44,6 +51,46 @@ export class LocalObjectStore implements ObjectStore {
     await writeObjectFile(this.directory, key, [body]);
   }
 
+  async writeStream(key: string, body: Readable): Promise<void> {
+    this.checkMode();
+    await writeObjectFile(this.directory, key, body);
+  }
+
+  async createMultipartUpload(): Promise<string> {
+    this.checkMode();
+    const uploadId = randomUUID();
+    await mkdir(getObjectPath(this.directory, getPartPrefix(uploadId)), { recursive: true });
+    return uploadId;
+  }
+
+  createPartUrl(_key: string, uploadId: string, part: ObjectPart, signedAt: Date): Promise<string> {
+    return this.createUploadUrl(getPartPrefix(uploadId) + part.partNumber, part.byteCount, signedAt);
+  }
+
+  async listParts(_key: string, uploadId: string): Promise<ObjectPart[] | null> {
+    this.checkMode();
+    const partDirectory = getObjectPath(this.directory, getPartPrefix(uploadId));
+    if (!existsSync(partDirectory)) return null;
+    const partNumbers = (await readdir(partDirectory)).map(Number).sort((first, second) => first - second);
+    return Promise.all(
+      partNumbers.map(async (partNumber) => ({
+        partNumber,
+        byteCount: (await this.getByteCount(getPartPrefix(uploadId) + partNumber)) ?? 0,
+      })),
+    );
+  }
+
+  async completeMultipartUpload(key: string, uploadId: string): Promise<void> {
+    const parts = await this.listParts(key, uploadId);
+    if (!parts) throw new Error(`uploadId ${uploadId} does not exist`);
+    await writeObjectFile(this.directory, key, this.readParts(uploadId, parts));
+    await this.deletePrefix(getPartPrefix(uploadId));
+  }
+
+  abortMultipartUpload(_key: string, uploadId: string): Promise<void> {
+    return this.deletePrefix(getPartPrefix(uploadId));
+  }
+
   async copyObject(sourceKey: string, destinationKey: string): Promise<void> {
     await writeObjectFile(this.directory, destinationKey, await this.readObject(sourceKey));
   }
@@ -56,6 +103,10 @@ export class LocalObjectStore implements ObjectStore {
   async deletePrefix(prefix: string): Promise<void> {
     this.checkMode();
     await rm(getObjectPath(this.directory, prefix), { force: true, recursive: true });
+  }
+
+  private async *readParts(uploadId: string, parts: ObjectPart[]): AsyncIterable<Buffer> {
+    for (const { partNumber } of parts) yield* await this.readObject(getPartPrefix(uploadId) + partNumber);
   }
 
   private checkMode(): void {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { watermarkTextSchema } from './watermark';
 import { idSchema } from '@/domain/identifiers';
 import { MAX_SELECTION_INDEX } from '@/domain/journal/journalDate';
 import {
@@ -11,8 +12,13 @@ import {
 import { createTextSchema } from '@/domain/text';
 import { mediaAudienceSchema } from '@/domain/visibility/audience';
 
-export const mediaKindSchema = z.enum(['photo']);
+export const mediaKindSchema = z.enum(['photo', 'strip', 'video', 'audio']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
+
+/** A recording has a duration, and its `display` rendition is an MP4 or M4A file. */
+export function isRecordingKind(kind: MediaKind): kind is 'video' | 'audio' {
+  return kind === 'video' || kind === 'audio';
+}
 
 export const mediaPurposeSchema = z.enum(['post', 'avatar']);
 export type MediaPurpose = z.infer<typeof mediaPurposeSchema>;
@@ -57,6 +63,9 @@ export const newUploadSchema = z.object({
   kind: mediaKindSchema,
   selectionIndex: z.int().min(0).max(MAX_SELECTION_INDEX),
   byteCount: z.int().min(0),
+  /** The size of the editor's export, which is uploaded beside the original. */
+  editedByteCount: z.int().min(1).nullable().default(null),
+  watermarkText: watermarkTextSchema.nullable().default(null),
   deviceTimeZone: z.string().max(64),
   details: postDetailsSchema,
 });

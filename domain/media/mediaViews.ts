@@ -1,5 +1,6 @@
 import type { MediaFailureReason } from './mediaFailures';
 import type { MediaKind, MediaStatus } from './mediaSchemas';
+import type { PhotoDetails } from './photoDetails';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
 import type { AlbumReference } from '@/domain/albums/albumViews';
 import type { MediaAudience, PrivacyLevel } from '@/domain/visibility/audience';
@@ -19,10 +20,21 @@ export interface RenditionView extends SignedFile {
   height: number;
 }
 
+/** `updating` and `failed` follow a change to the watermark or a revert. */
+export type RenderState = 'current' | 'updating' | 'failed';
+
 /** The fields of an item that only its owner receives. */
 export interface OwnerMediaDetails {
   originalKey: string;
   originalFormat: string;
+  isEdited: boolean;
+  isWatermarked: boolean;
+  isDetailsHidden: boolean;
+  /** The camera's local time as "YYYY-MM-DDTHH:mm:ss". */
+  capturedAt: string | null;
+  renderState: RenderState;
+  /** The renditions lacked the watermark and are deleted. Only the owner sees the item until they are replaced. */
+  isWithheld: boolean;
   isLocationShown: boolean;
   /** Null outside an album, and in a deleted one. */
   album: AlbumReference | null;
@@ -39,7 +51,12 @@ export interface MediaView {
   height: number;
   /** Base64. */
   thumbHash: string;
+  /** For a recording, `display` is the playable file and the other two are posters. */
   renditions: Record<RenditionName, RenditionView>;
+  durationSec: number | null;
+  /** From 0 to 1. Empty unless the item is audio. */
+  waveformPeaks: number[];
+  photoDetails: PhotoDetails | null;
   caption: string;
   altText: string;
   keywords: string[];

@@ -8,9 +8,16 @@ export function getMediaPrefix(mediaId: string): string {
   return `media/${mediaId}/`;
 }
 
-/** The only key that a client can write. A task copies the object from there to its final key. */
-export function getStagingKey(mediaId: string): string {
-  return `${getStagingPrefix(mediaId)}original`;
+export const FILE_ROLES = ['original', 'edited'] as const;
+export type FileRole = (typeof FILE_ROLES)[number];
+
+/** The only keys that a client can write. A task copies each object from there to its final key. */
+export function getStagingKey(mediaId: string, fileRole: FileRole = 'original'): string {
+  return `${getStagingPrefix(mediaId)}${fileRole}`;
+}
+
+export function getFileRoleFromKey(stagingKey: string): FileRole {
+  return stagingKey.endsWith('/edited') ? 'edited' : 'original';
 }
 
 export const STORAGE_KEY_PATTERN = /^(?:staging|media)\/([A-Za-z0-9-]{1,128})\/[A-Za-z0-9-]{1,64}$/;

@@ -1,6 +1,7 @@
-import { getMediaIdFromKey } from '@/domain/media/storageKeys';
+import { getFileRoleFromKey, getMediaIdFromKey } from '@/domain/media/storageKeys';
+import { listUploadParts } from '@/domain/media/uploadParts';
 import type { ApiClient } from '@/services/api/createApiClient';
-import type { FileUploader } from '@/services/interfaces/FileUploader';
+import type { FileUploader, PutOptions, TransferOptions } from '@/services/interfaces/FileUploader';
 import { ExpiredUrlError, type MediaStore } from '@/services/interfaces/MediaStore';
 
 /** Transfers files directly to the object store, with URLs that the API signs. */
@@ -17,14 +18,32 @@ export class HttpMediaStore implements MediaStore {
     signal?: AbortSignal,
   ): Promise<void> {
     const { url } = await this.api.uploads.createUploadUrl.mutate(
-      { mediaId: getMediaIdFromKey(key) },
+      { mediaId: getMediaIdFromKey(key), fileRole: getFileRoleFromKey(key) },
       { signal },
     );
-    const { status, body } = await this.fileUploader.putFile(uri, url, { onProgress, signal });
-    if (status >= 200 && status < 300) return;
-    if (status < 500 && /expired/i.test(body))
-      throw new ExpiredUrlError(`the upload URL for key ${key} has expired`);
-    throw new Error(`the PUT for key ${key} returned status ${status}`);
+    await this.sendBytes(uri, key, url, { onProgress, signal });
+  }
+
+  async putOriginalInParts(
+    uri: string,
+    key: string,
+    byteCount: number,
+    { onProgress, signal }: TransferOptions,
+  ): Promise<void> {
+    const { multipart } = this.api;
+    const mediaId = getMediaIdFromKey(key);
+    const missingPartNumbers = await multipart.openUpload.mutate({ mediaId }, { signal });
+    for (const { partNumber, ...range } of listUploadParts(byteCount)) {
+      if (!missingPartNumbers.includes(partNumber)) continue;
+      onProgress(range.offset);
+      const { url } = await multipart.createPartUrl.mutate({ mediaId, partNumber }, { signal });
+      await this.sendBytes(uri, key, url, {
+        range,
+        signal,
+        onProgress: (sentByteCount) => onProgress(range.offset + sentByteCount),
+      });
+    }
+    await multipart.assembleParts.mutate({ mediaId }, { signal });
   }
 
   async getUrl(key: string): Promise<string> {
@@ -33,5 +52,13 @@ export class HttpMediaStore implements MediaStore {
 
   async remove(key: string): Promise<void> {
     await this.api.uploads.cancelUpload.mutate({ mediaId: getMediaIdFromKey(key) });
+  }
+
+  private async sendBytes(uri: string, key: string, url: string, options: PutOptions): Promise<void> {
+    const { status, body } = await this.fileUploader.putFile(uri, url, options);
+    if (status >= 200 && status < 300) return;
+    if (status < 500 && /expired/i.test(body))
+      throw new ExpiredUrlError(`the upload URL for key ${key} has expired`);
+    throw new Error(`the PUT for key ${key} returned status ${status}`);
   }
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readFileRange, writeCacheFile } from './deviceFileBytes';
 import type { LocalFileStore } from '@/services/interfaces/LocalFileStore';
 
 function getStoreDirectory(): Directory {
@@ -17,6 +18,14 @@ export const deviceFileStore: LocalFileStore = {
   getFileUri(fileName) {
     const file = new File(getStoreDirectory(), fileName);
     return file.exists ? file.uri : null;
+  },
+
+  async readBytes(fileName, range) {
+    return readFileRange(new File(getStoreDirectory(), fileName), range);
+  },
+
+  async writeTemporaryFile(bytes, extension) {
+    return writeCacheFile(bytes, extension).uri;
   },
 
   async deleteFile(fileName) {

@@ -1,6 +1,13 @@
+import type { ByteRange } from '@/domain/media/uploadParts';
+
 export interface TransferOptions {
   onProgress: (sentByteCount: number) => void;
   signal?: AbortSignal;
+}
+
+export interface PutOptions extends TransferOptions {
+  /** Sends only this part of the file. */
+  range?: ByteRange;
 }
 
 export interface TransferResponse {
@@ -10,5 +17,5 @@ export interface TransferResponse {
 
 export interface FileUploader {
   /** Streams a local file as the body of a PUT. Resolves for any HTTP status, and rejects without a response. */
-  putFile(uri: string, url: string, options: TransferOptions): Promise<TransferResponse>;
+  putFile(uri: string, url: string, options: PutOptions): Promise<TransferResponse>;
 }

@@ -1,3 +1,5 @@
+import type { TransferOptions } from './FileUploader';
+
 export interface MediaStore {
   /** Sends the file byte for byte to the staging key of an upload record. */
   putOriginal(
@@ -6,6 +8,8 @@ export interface MediaStore {
     onProgress: (sentByteCount: number) => void,
     signal?: AbortSignal,
   ): Promise<void>;
+  /** Like `putOriginal`, and skips the parts that an earlier call has finished. */
+  putOriginalInParts(uri: string, key: string, byteCount: number, options: TransferOptions): Promise<void>;
   /** Returns a signed URL, if the caller may have the object. */
   getUrl(key: string): Promise<string>;
   /** Removes the upload that owns `key`, with its record. */

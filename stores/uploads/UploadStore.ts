@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import type { LocalMedia } from './localMedia';
+import { deleteLocalMedia, type LocalMedia } from './localMedia';
 import {
   uploadItemSchema,
   uploadPostSchema,
@@ -107,7 +107,7 @@ export class UploadStore {
     }));
     await this.itemStorage.deleteRecords([item.id]);
     if (isLastOfPost) await this.postStorage.deleteRecords([item.postId]);
-    await this.fileStore.deleteFile(item.fileName);
+    await deleteLocalMedia(this.fileStore, item);
   }
 
   /** Null ends the item's transfer. */

@@ -1,23 +1,50 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
+import { editOperationSchema } from '@/domain/editor/editOperations';
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
-import { getByteCountRejection, REJECTION_MESSAGES } from '@/domain/media/mediaFailures';
-import { mediaKindSchema } from '@/domain/media/mediaSchemas';
+import {
+  getByteCountRejection,
+  getDurationRejection,
+  REJECTION_MESSAGES,
+} from '@/domain/media/mediaFailures';
+import { isRecordingKind, mediaKindSchema } from '@/domain/media/mediaSchemas';
+import { readMp4Duration } from '@/lib/media/readMp4Duration';
 import { UserFacingError } from '@/services/api/apiErrors';
 import type { LocalFileStore } from '@/services/interfaces/LocalFileStore';
 import type { PickedFile } from '@/services/library/pickPhotos';
 
-/** A file in the LocalFileStore. Its id becomes the media id. */
-export const localMediaSchema = z.object({
-  id: z.string(),
-  kind: mediaKindSchema,
-  selectionIndex: z.number(),
+const localFileSchema = z.object({
   fileName: z.string(),
   byteCount: z.number(),
   width: z.number(),
   height: z.number(),
 });
+
+/** A file in the LocalFileStore. Its id becomes the media id. */
+export const localMediaSchema = localFileSchema.extend({
+  id: z.string(),
+  kind: mediaKindSchema,
+  selectionIndex: z.number(),
+  durationSec: z.number().nullable().default(null),
+  /** The editor's export, and the operations that produced it from the original. */
+  edit: localFileSchema
+    .extend({ operations: z.array(editOperationSchema) })
+    .nullable()
+    .default(null),
+});
 export type LocalMedia = z.infer<typeof localMediaSchema>;
+
+export async function deleteLocalMedia(
+  fileStore: LocalFileStore,
+  { fileName, edit }: LocalMedia,
+): Promise<void> {
+  await fileStore.deleteFile(fileName);
+  if (edit) await fileStore.deleteFile(edit.fileName);
+}
+
+export function getUploadByteCount({ byteCount, edit }: LocalMedia): number {
+  return byteCount + (edit?.byteCount ?? 0);
+}
 
 export interface RefusedFile {
   name: string;
@@ -41,7 +68,7 @@ export async function checkFreeSpace(fileStore: LocalFileStore): Promise<void> {
   );
 }
 
-async function importFile(
+export async function importFile(
   fileStore: LocalFileStore,
   file: PickedFile,
   selectionIndex: number,
@@ -49,12 +76,21 @@ async function importFile(
   const id = randomUUID();
   const fileName = id + (/\.\w{1,5}$/.exec(file.uri)?.[0] ?? '');
   const byteCount = await fileStore.importFile(file.uri, fileName);
-  const rejection = getByteCountRejection(byteCount);
+  const { kind, width, height } = file;
+  const durationSec = isRecordingKind(kind)
+    ? ((await readMp4Duration((range) => fileStore.readBytes(fileName, range), byteCount)) ??
+      file.durationSec ??
+      null)
+    : null;
+  const rejection = getByteCountRejection(byteCount, kind) ?? getDurationRejection(durationSec ?? 0);
   if (rejection) {
     await fileStore.deleteFile(fileName);
-    throw new UserFacingError(`byteCount ${byteCount} is outside the limits`, REJECTION_MESSAGES[rejection]);
+    throw new UserFacingError(
+      `byteCount ${byteCount} or durationSec ${durationSec} is outside the limits`,
+      REJECTION_MESSAGES[rejection],
+    );
   }
-  return { id, kind: file.kind, selectionIndex, fileName, byteCount, width: file.width, height: file.height };
+  return { id, kind, selectionIndex, fileName, byteCount, width, height, durationSec, edit: null };
 }
 
 /** Moves files out of the purgeable cache. A file that is refused does not stop the others. */

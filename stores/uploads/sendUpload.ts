@@ -1,4 +1,6 @@
 import type { UploadItem, UploadPost } from './uploadRecords';
+import { UPLOAD_PART_BYTES } from '@/domain/limits';
+import { isRecordingKind } from '@/domain/media/mediaSchemas';
 import type { UploadState } from '@/domain/media/mediaViews';
 import { getStagingKey } from '@/domain/media/storageKeys';
 import { getDeviceTimeZone } from '@/lib/formatting/timeZones';
@@ -14,13 +16,39 @@ export interface UploadServices {
   fileStore: LocalFileStore;
 }
 
+export function requireFileUri(fileStore: LocalFileStore, fileName: string): string {
+  const uri = fileStore.getFileUri(fileName);
+  if (uri) return uri;
+  throw new UserFacingError(`fileName ${fileName} does not exist`, 'This file is no longer on your phone.');
+}
+
+async function sendFiles(
+  { mediaStore, fileStore }: UploadServices,
+  { id, kind, fileName, byteCount, edit }: UploadItem,
+  { onProgress, signal }: TransferOptions,
+): Promise<void> {
+  const uri = requireFileUri(fileStore, fileName);
+  if (isRecordingKind(kind) && byteCount > UPLOAD_PART_BYTES)
+    return mediaStore.putOriginalInParts(uri, getStagingKey(id), byteCount, { onProgress, signal });
+
+  await mediaStore.putOriginal(uri, getStagingKey(id), onProgress, signal);
+  if (!edit) return;
+  await mediaStore.putOriginal(
+    requireFileUri(fileStore, edit.fileName),
+    getStagingKey(id, 'edited'),
+    (sentByteCount) => onProgress(byteCount + sentByteCount),
+    signal,
+  );
+}
+
 /** Takes an item from wherever the server has it to `processing`. Every step is safe to repeat. */
 export async function sendUpload(
-  { api, mediaStore, fileStore }: UploadServices,
+  services: UploadServices,
   post: UploadPost,
   item: UploadItem,
-  { onProgress, signal }: TransferOptions,
+  options: TransferOptions,
 ): Promise<UploadState> {
+  const { api } = services;
   const state = await api.uploads.createUpload.mutate({
     mediaId: item.id,
     postId: post.id,
@@ -28,20 +56,14 @@ export async function sendUpload(
     kind: item.kind,
     selectionIndex: item.selectionIndex,
     byteCount: item.byteCount,
+    editedByteCount: item.edit?.byteCount,
+    watermarkText: post.watermarkText,
     deviceTimeZone: getDeviceTimeZone(),
     details: post.details,
   });
 
-  if (state.status === 'uploading') {
-    const uri = fileStore.getFileUri(item.fileName);
-    if (!uri)
-      throw new UserFacingError(
-        `fileName ${item.fileName} does not exist`,
-        'This file is no longer on your phone.',
-      );
-    await mediaStore.putOriginal(uri, getStagingKey(item.id), onProgress, signal);
-  }
-  if (signal?.aborted) return state;
+  if (state.status === 'uploading') await sendFiles(services, item, options);
+  if (options.signal?.aborted) return state;
   return api.uploads.completeUpload.mutate({ mediaId: item.id });
 }
 

@@ -6,6 +6,7 @@ export const uploadPostSchema = z.object({
   id: z.string(),
   purpose: mediaPurposeSchema,
   details: postDetailsSchema,
+  watermarkText: z.string().nullish(),
   createdAtMs: z.number(),
 });
 export type UploadPost = z.infer<typeof uploadPostSchema>;

@@ -1,4 +1,5 @@
-import { del, entries, set } from 'idb-keyval';
+import { del, entries, get, set } from 'idb-keyval';
+import type { ByteRange } from '@/domain/media/uploadParts';
 import type { LocalFileStore } from '@/services/interfaces/LocalFileStore';
 
 /** Keeps files in IndexedDB, so that drafts and the upload queue survive a reload. */
@@ -21,6 +22,16 @@ export class BrowserFileStore implements LocalFileStore {
 
   getFileUri(fileName: string): string | null {
     return this.objectUrls.get(fileName) ?? null;
+  }
+
+  async readBytes(fileName: string, { offset, byteCount }: ByteRange): Promise<Uint8Array> {
+    const blob = await get<Blob>(fileName);
+    if (!blob) throw new Error(`fileName ${fileName} does not exist`);
+    return new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer());
+  }
+
+  async writeTemporaryFile(bytes: Uint8Array): Promise<string> {
+    return URL.createObjectURL(new Blob([new Uint8Array(bytes)]));
   }
 
   async deleteFile(fileName: string): Promise<void> {

@@ -2,7 +2,7 @@ import type { FileUploader } from '@/services/interfaces/FileUploader';
 
 /** XMLHttpRequest reports upload progress, which fetch does not. */
 export const browserFileUploader: FileUploader = {
-  async putFile(uri, url, { onProgress, signal }) {
+  async putFile(uri, url, { onProgress, signal, range }) {
     const blob = await (await fetch(uri, { signal })).blob();
     return new Promise((resolve, reject) => {
       const request = new XMLHttpRequest();
@@ -12,7 +12,7 @@ export const browserFileUploader: FileUploader = {
       request.onerror = request.onabort = (event) =>
         reject(new Error(`the PUT request ended with "${event.type}"`));
       signal?.addEventListener('abort', () => request.abort());
-      request.send(blob);
+      request.send(range ? blob.slice(range.offset, range.offset + range.byteCount) : blob);
     });
   },
 };

@@ -4,6 +4,7 @@ import type { MediaKind, MediaPurpose, MediaStatus, PostDetails } from '@/domain
 import type { RenditionName } from '@/domain/media/mediaViews';
 import type { AccessGroups } from '@/functions/src/access/accessGroups';
 import { getCollection } from '@/functions/src/firestore/getCollection';
+import type { CaptureMetadata } from '@/functions/src/rendering/readPhotoDetails';
 
 export interface StoredRendition {
   key: string;
@@ -11,9 +12,22 @@ export interface StoredRendition {
   height: number;
 }
 
-/** What processing produces. `width` and `height` are the original's, with its orientation applied. */
-export interface MediaOutput {
+export interface SourceKeys {
   originalKey: string;
+  /** The editor's export. The renditions come from it if it exists. */
+  editedKey: string | null;
+}
+
+/** What processing produces. `width` and `height` are the source file's, with its orientation applied. */
+export interface MediaOutput extends SourceKeys, CaptureMetadata {
+  /** Detected from the content. */
+  kind: MediaKind;
+  durationSec: number | null;
+  waveformPeaks: number[];
+  /** The text that the renditions carry. */
+  watermarkText: string | null;
+  /** The renditions lack a watermark that the owner has since turned on. */
+  isWithheld: boolean;
   originalFormat: string;
   sha256: string;
   width: number;
@@ -29,6 +43,12 @@ export interface MediaFields extends PostDetails {
   purpose: MediaPurpose;
   kind: MediaKind;
   byteCount: number;
+  editedByteCount: number | null;
+  multipartUploadId: string | null;
+  watermarkText: string | null;
+  isDetailsHidden: boolean;
+  /** Set while a ready item waits for new renditions. */
+  rerenderRequestedAt: Timestamp | null;
   status: MediaStatus;
   statusChangedAt: Timestamp;
   processingAttemptCount: number;

@@ -1,22 +1,40 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
-import type { MediaDocument, MediaOutput, StoredRendition } from './mediaDocuments';
-import { getMediaPrefix, getStagingKey } from '@/domain/media/storageKeys';
-import { renderPhoto, type RenderedImage } from '@/functions/src/rendering/renderPhoto';
+import { randomUUID } from 'node:crypto';
+import type { MediaDocument, MediaOutput, SourceKeys } from './mediaDocuments';
+import { renderOutput } from './renderOutput';
+import { getMediaPrefix, getStagingKey, type FileRole } from '@/domain/media/storageKeys';
 import type { ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
 
-function createFinalKey(mediaId: string): string {
-  return `${getMediaPrefix(mediaId)}${randomUUID()}`;
+export function listRenditionKeys(output: MediaOutput): string[] {
+  return Object.values(output.renditions).map((rendition) => rendition.key);
 }
 
-async function storeRendition(
+/** Every object that an output refers to. */
+export function listOutputKeys(output: MediaOutput | null | undefined): string[] {
+  if (!output) return [];
+  return [output.originalKey, ...(output.editedKey ? [output.editedKey] : []), ...listRenditionKeys(output)];
+}
+
+export async function deleteObjects(objectStore: ObjectStore, keys: string[]): Promise<void> {
+  await Promise.all(keys.map((key) => objectStore.deleteObject(key)));
+}
+
+/** Copies the staged files to final keys, unless an earlier output holds them already. */
+async function storeSourceFiles(
   objectStore: ObjectStore,
-  mediaId: string,
-  image: RenderedImage,
-): Promise<StoredRendition> {
-  const key = createFinalKey(mediaId);
-  await objectStore.writeObject(key, image.data, `image/${image.format}`);
-  return { key, width: image.width, height: image.height };
+  { id, output, byteCount, editedByteCount }: MediaDocument,
+  createKey: () => string,
+): Promise<SourceKeys> {
+  async function copyStagedFile(fileRole: FileRole, expectedByteCount: number): Promise<string> {
+    const key = createKey();
+    await objectStore.copyObject(getStagingKey(id, fileRole), key);
+    const storedByteCount = await objectStore.getByteCount(key);
+    if (storedByteCount === expectedByteCount) return key;
+    throw new Error(`object ${key} has ${storedByteCount} bytes, expected ${expectedByteCount}`);
+  }
+
+  const originalKey = output?.originalKey ?? (await copyStagedFile('original', byteCount));
+  if (editedByteCount === null) return { originalKey, editedKey: null };
+  return { originalKey, editedKey: output?.editedKey ?? (await copyStagedFile('edited', editedByteCount)) };
 }
 
 /** Every call writes new keys, so a repeated or concurrent attempt cannot replace a committed file. */
@@ -24,30 +42,18 @@ export async function createMediaOutput(
   objectStore: ObjectStore,
   media: MediaDocument,
 ): Promise<MediaOutput> {
-  const originalKey = createFinalKey(media.id);
-  await objectStore.copyObject(getStagingKey(media.id), originalKey);
+  const createdKeys: string[] = [];
+  function createKey(): string {
+    const key = `${getMediaPrefix(media.id)}${randomUUID()}`;
+    createdKeys.push(key);
+    return key;
+  }
+
   try {
-    const original = await buffer(await objectStore.readObject(originalKey));
-    if (original.length !== media.byteCount) {
-      throw new Error(
-        `object ${originalKey} has ${original.length} bytes, expected byteCount ${media.byteCount}`,
-      );
-    }
-    const { renditions, ...properties } = await renderPhoto(original);
-    const [thumbnail, timeline, display] = await Promise.all([
-      storeRendition(objectStore, media.id, renditions.thumbnail),
-      storeRendition(objectStore, media.id, renditions.timeline),
-      storeRendition(objectStore, media.id, renditions.display),
-    ]);
-    const sha256 = createHash('sha256').update(original).digest('hex');
-    return { ...properties, originalKey, sha256, renditions: { thumbnail, timeline, display } };
+    const sourceKeys = await storeSourceFiles(objectStore, media, createKey);
+    return await renderOutput({ objectStore, media, sourceKeys, createKey });
   } catch (error) {
-    await objectStore.deleteObject(originalKey);
+    await deleteObjects(objectStore, createdKeys);
     throw error;
   }
-}
-
-export async function deleteMediaOutput(objectStore: ObjectStore, output: MediaOutput): Promise<void> {
-  const keys = [output.originalKey, ...Object.values(output.renditions).map((rendition) => rendition.key)];
-  await Promise.all(keys.map((key) => objectStore.deleteObject(key)));
 }

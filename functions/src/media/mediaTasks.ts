@@ -4,12 +4,14 @@ import type { TaskHandlers } from '@/functions/src/tasks/TaskHandlers';
 
 export type MediaTask =
   | { type: 'processPhoto'; mediaId: string }
+  | { type: 'processRecording'; mediaId: string }
   | { type: 'requeueOverdueMedia' }
   | { type: 'purgeMedia'; mediaId: string }
   | { type: 'purgeExpiredMedia' };
 
 export const mediaTaskHandlers: TaskHandlers<MediaTask> = {
   processPhoto: (services, { mediaId }) => processMedia(services, mediaId),
+  processRecording: (services, { mediaId }) => processMedia(services, mediaId),
   requeueOverdueMedia,
   purgeMedia: (services, { mediaId }) => purgeMedia(services, mediaId),
   purgeExpiredMedia,

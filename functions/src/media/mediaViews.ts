@@ -1,3 +1,4 @@
+import { getRenderState } from './getRenderState';
 import type { MediaDocument, StoredRendition } from './mediaDocuments';
 import { signFile } from './signFile';
 import type { MediaView, OwnerMediaDetails, RenditionView } from '@/domain/media/mediaViews';
@@ -34,6 +35,8 @@ export async function createMediaView(
   if (!media?.output || media.deletedAt || !(await reader.canViewContent(media))) return null;
   const { output } = media;
   const isOwner = reader.viewerId === media.ownerId;
+  if (output.isWithheld && !isOwner) return null;
+  const hasPhotoDetails = media.purpose === 'post' && (isOwner || !media.isDetailsHidden);
   return {
     id: media.id,
     postId: media.postId,
@@ -42,6 +45,9 @@ export async function createMediaView(
     width: output.width,
     height: output.height,
     thumbHash: output.thumbHash,
+    durationSec: output.durationSec,
+    waveformPeaks: output.waveformPeaks,
+    photoDetails: hasPhotoDetails ? output.photoDetails : null,
     renditions: {
       thumbnail: await createRenditionView(reader, output.renditions.thumbnail),
       timeline: await createRenditionView(reader, output.renditions.timeline),
@@ -58,6 +64,12 @@ export async function createMediaView(
       ? {
           originalKey: output.originalKey,
           originalFormat: output.originalFormat,
+          isEdited: media.editedByteCount !== null,
+          isWatermarked: media.watermarkText !== null,
+          isDetailsHidden: media.isDetailsHidden,
+          capturedAt: hasPhotoDetails ? output.capturedAt : null,
+          renderState: getRenderState(media, output),
+          isWithheld: output.isWithheld,
           isLocationShown: media.isLocationShown,
           ...(await readAccessDetails(reader, media)),
         }

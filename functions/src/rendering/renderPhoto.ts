@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { MediaRejectedError } from './MediaRejectedError';
+import { applyWatermark } from './applyWatermark';
 import { convertHeicToPng } from './convertHeicToPng';
 import { inspectPhoto, type PhotoInspection } from './inspectPhoto';
 import { MAX_PHOTO_PIXELS } from '@/domain/limits';
@@ -14,6 +15,11 @@ const RENDITION_SETTINGS: Record<RenditionName, { width: number; height: number;
 
 /** A ThumbHash keeps 7 frequencies per axis, so a larger input only costs time. */
 const THUMB_HASH_INPUT_SIZE = 32;
+
+interface Size {
+  width: number;
+  height: number;
+}
 
 export interface RenderedImage {
   data: Buffer;
@@ -30,10 +36,19 @@ export interface RenderedPhoto {
   renditions: Record<RenditionName, RenderedImage>;
 }
 
+function fitInside(size: Size, bounds: Size): Size {
+  const scale = Math.min(1, bounds.width / size.width, bounds.height / size.height);
+  return {
+    width: Math.max(1, Math.round(size.width * scale)),
+    height: Math.max(1, Math.round(size.height * scale)),
+  };
+}
+
 async function renderImage(
   input: Buffer,
   name: RenditionName,
   { metadata, isAnimated }: PhotoInspection,
+  watermarkText?: string | null,
 ): Promise<RenderedImage> {
   const { width, height, quality } = RENDITION_SETTINGS[name];
   const image = sharp(input, {
@@ -42,7 +57,14 @@ async function renderImage(
     // Phones write JPEGs that raise harmless warnings. Truncation is still an error.
     failOn: 'error',
     limitInputPixels: MAX_PHOTO_PIXELS,
-  }).resize(width, height, { fit: 'inside', withoutEnlargement: true });
+  });
+  if (watermarkText) {
+    // The watermark's position depends on the exact size, so sharp is not left to round it.
+    const frame = fitInside(metadata.autoOrient, { width, height });
+    await applyWatermark(image.resize({ ...frame, fit: 'fill' }), watermarkText, frame, isAnimated);
+  } else {
+    image.resize(width, height, { fit: 'inside', withoutEnlargement: true });
+  }
 
   // Keeping an RGB profile preserves wide colour. Other colour spaces are converted to sRGB.
   if (metadata.icc && metadata.space === 'srgb') image.keepIccProfile();
@@ -62,21 +84,25 @@ async function createThumbHash(thumbnail: Buffer): Promise<string> {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
-async function renderDisplayImage(file: Buffer, inspection: PhotoInspection): Promise<RenderedImage> {
+async function renderDisplayImage(
+  inspection: PhotoInspection,
+  watermarkText?: string | null,
+): Promise<RenderedImage> {
+  const { format, image, metadata } = inspection;
   try {
-    const input = inspection.format === 'heic' ? await convertHeicToPng(file, inspection.metadata) : file;
-    return await renderImage(input, 'display', inspection);
+    const input = format === 'heic' ? await convertHeicToPng(image, metadata) : image;
+    return await renderImage(input, 'display', inspection, watermarkText);
   } catch (cause) {
-    throw new MediaRejectedError('corruptFile', `the ${inspection.format} image data is unreadable`, {
+    throw new MediaRejectedError('corruptFile', `the ${format} image data is unreadable`, {
       cause,
     });
   }
 }
 
-/** Decodes the original once and renders each smaller size from the previous one. */
-export async function renderPhoto(file: Buffer): Promise<RenderedPhoto> {
+/** Decodes the original once and renders each smaller size from the previous one, watermark included. */
+export async function renderPhoto(file: Buffer, watermarkText?: string | null): Promise<RenderedPhoto> {
   const inspection = await inspectPhoto(file);
-  const display = await renderDisplayImage(file, inspection);
+  const display = await renderDisplayImage(inspection, watermarkText);
   const timeline = await renderImage(display.data, 'timeline', inspection);
   const thumbnail = await renderImage(timeline.data, 'thumbnail', inspection);
   return {

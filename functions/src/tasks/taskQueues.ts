@@ -12,6 +12,15 @@ export const TASK_QUEUES = {
     rateLimits: { maxConcurrentDispatches: 3 },
     retryConfig,
   },
+  // A 2 GB original and its copy are temporary files, which count as memory. 1,800 s is the platform's limit.
+  recordingQueue: {
+    memory: '16GiB',
+    cpu: 8,
+    timeoutSeconds: 1800,
+    concurrency: 1,
+    rateLimits: { maxConcurrentDispatches: 2 },
+    retryConfig,
+  },
   backgroundQueue: {
     memory: '512MiB',
     timeoutSeconds: 540,
@@ -21,5 +30,6 @@ export const TASK_QUEUES = {
 } satisfies Record<string, TaskQueueOptions>;
 
 export function getQueueName(task: Task): keyof typeof TASK_QUEUES {
+  if (task.type === 'processRecording') return 'recordingQueue';
   return task.type === 'processPhoto' ? 'photoQueue' : 'backgroundQueue';
 }

@@ -1,7 +1,7 @@
 import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import { createJournalSortKey, getJournalDate, isValidTimeZone } from '@/domain/journal/journalDate';
 import { getByteCountRejection, REJECTION_MESSAGES } from '@/domain/media/mediaFailures';
-import type { NewUpload } from '@/domain/media/mediaSchemas';
+import { isRecordingKind, type NewUpload } from '@/domain/media/mediaSchemas';
 import { getAccountSettingsRef } from '@/functions/src/accounts/accountDocuments';
 import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
 import { hasGrpcStatus } from '@/functions/src/firestore/errorCodes';
@@ -54,6 +54,20 @@ async function readOrCreatePost(
   }
 }
 
+function checkUploadLimits({ purpose, kind, byteCount, editedByteCount }: NewUpload): void {
+  const isPhotoRequired = purpose === 'avatar' || editedByteCount !== null;
+  const rejection =
+    getByteCountRejection(byteCount, kind) ??
+    (editedByteCount === null ? null : getByteCountRejection(editedByteCount, kind)) ??
+    (isPhotoRequired && isRecordingKind(kind) ? 'unsupportedFormat' : null);
+  if (!rejection) return;
+  throw new ApiError({
+    code: 'BAD_REQUEST',
+    message: `kind "${kind}" with byteCount ${byteCount} and editedByteCount ${editedByteCount} is refused for purpose "${purpose}"`,
+    userMessage: REJECTION_MESSAGES[rejection],
+  });
+}
+
 /** Creates the record once. A repeated call returns it, and reopens it if processing failed by no fault of the file. */
 export async function createUpload(
   services: ServerServices,
@@ -61,14 +75,7 @@ export async function createUpload(
   upload: NewUpload,
 ): Promise<MediaDocument> {
   const { mediaId, postId, purpose, kind, selectionIndex, byteCount, details } = upload;
-  const rejection = getByteCountRejection(byteCount);
-  if (rejection) {
-    throw new ApiError({
-      code: 'BAD_REQUEST',
-      message: `byteCount ${byteCount} is outside the limits for kind "${kind}"`,
-      userMessage: REJECTION_MESSAGES[rejection],
-    });
-  }
+  checkUploadLimits(upload);
 
   const { ownerId: postOwnerId, journalDate, uploadedAt } = await readOrCreatePost(services, ownerId, upload);
   if (postOwnerId !== ownerId) throw createNotFoundError();
@@ -78,6 +85,7 @@ export async function createUpload(
     statusChangedAt: Timestamp.fromDate(services.getCurrentTime()),
     processingAttemptCount: 0,
     failureReason: null,
+    multipartUploadId: null,
   } satisfies Partial<MediaFields>;
 
   const media = await writeMedia(services.firestore, mediaId, (existing) => {
@@ -95,6 +103,10 @@ export async function createUpload(
       purpose,
       kind,
       byteCount,
+      editedByteCount: upload.editedByteCount,
+      watermarkText: kind === 'audio' ? null : upload.watermarkText,
+      isDetailsHidden: false,
+      rerenderRequestedAt: null,
       output: null,
       journalDate,
       uploadedAt,

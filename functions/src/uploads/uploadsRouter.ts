@@ -1,15 +1,16 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { createUpload } from './createUpload';
+import { requireOpenUpload } from './requireOpenUpload';
 import { idSchema } from '@/domain/identifiers';
 import { MAX_STATUS_BATCH_SIZE } from '@/domain/limits';
 import { newUploadSchema } from '@/domain/media/mediaSchemas';
 import type { UploadState } from '@/domain/media/mediaViews';
-import { getStagingKey } from '@/domain/media/storageKeys';
-import { ApiError } from '@/functions/src/api/errors';
+import { FILE_ROLES, getStagingKey } from '@/domain/media/storageKeys';
+import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
 import { getMediaCollection, type MediaDocument } from '@/functions/src/media/mediaDocuments';
-import { enqueueProcessing } from '@/functions/src/media/processMedia';
+import { enqueueProcessing } from '@/functions/src/media/processingAttempts';
 import { requireOwnMedia, writeMedia } from '@/functions/src/media/writeMedia';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
@@ -36,36 +37,28 @@ export const uploadsRouter = createRouter({
     ),
 
   createUploadUrl: memberProcedure
-    .input(mediaInputSchema)
-    .mutation(async ({ ctx: { services, callerId }, input }) => {
-      const media = requireOwnMedia(await readOwnMedia(services, callerId, input.mediaId), callerId);
-      if (media.status !== 'uploading') {
-        throw new ApiError({
-          code: 'CONFLICT',
-          message: `media ${media.id} has status "${media.status}", expected "uploading"`,
-          userMessage: 'This file has already been uploaded.',
-        });
-      }
-      return {
-        url: await services.objectStore.createUploadUrl(
-          getStagingKey(media.id),
-          media.byteCount,
-          services.getCurrentTime(),
-        ),
-      };
+    .input(mediaInputSchema.extend({ fileRole: z.enum(FILE_ROLES).default('original') }))
+    .mutation(async ({ ctx: { services, callerId }, input: { mediaId, fileRole } }) => {
+      const media = await requireOpenUpload(services, callerId, mediaId);
+      const byteCount = fileRole === 'edited' ? media.editedByteCount : media.byteCount;
+      if (byteCount === null) throw createNotFoundError();
+      const key = getStagingKey(mediaId, fileRole);
+      return { url: await services.objectStore.createUploadUrl(key, byteCount, services.getCurrentTime()) };
     }),
 
   completeUpload: memberProcedure
     .input(mediaInputSchema)
     .mutation(async ({ ctx: { services, callerId }, input: { mediaId } }) => {
-      const storedByteCount = await services.objectStore.getByteCount(getStagingKey(mediaId));
+      const [storedByteCount, storedEditedByteCount] = await Promise.all(
+        FILE_ROLES.map((fileRole) => services.objectStore.getByteCount(getStagingKey(mediaId, fileRole))),
+      );
       const media = await writeMedia(services.firestore, mediaId, (document) => {
         const current = requireOwnMedia(document, callerId);
         if (current.status !== 'uploading') return null;
-        if (storedByteCount !== current.byteCount) {
+        if (storedByteCount !== current.byteCount || storedEditedByteCount !== current.editedByteCount) {
           throw new ApiError({
             code: 'PRECONDITION_FAILED',
-            message: `the staged object has ${storedByteCount} bytes, expected byteCount ${current.byteCount}`,
+            message: `the staged objects have ${storedByteCount} and ${storedEditedByteCount} bytes, expected ${current.byteCount} and ${current.editedByteCount}`,
             userMessage: 'The file did not arrive in full.',
           });
         }

@@ -1,17 +1,24 @@
 import type { Readable } from 'node:stream';
 import {
+  AbortMultipartUploadCommand,
+  CompleteMultipartUploadCommand,
   CopyObjectCommand,
+  CreateMultipartUploadCommand,
   DeleteObjectCommand,
   GetObjectCommand,
   HeadObjectCommand,
   NotFound,
   paginateListObjectsV2,
+  paginateListParts,
   PutObjectCommand,
   S3Client,
+  UploadPartCommand,
+  type Part,
 } from '@aws-sdk/client-s3';
+import { Upload } from '@aws-sdk/lib-storage';
 import { getSignedUrl } from '@aws-sdk/s3-request-presigner';
 import { SIGNED_URL_LIFETIME_SEC } from '@/domain/limits';
-import type { ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
+import type { ObjectPart, ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
 
 export interface S3Config {
   endpoint: string;
@@ -19,6 +26,11 @@ export interface S3Config {
   bucket: string;
   accessKeyId: string;
   secretAccessKey: string;
+}
+
+function ignoreMissingUpload(error: Error): null {
+  if (error.name === 'NoSuchUpload') return null;
+  throw error;
 }
 
 export class S3ObjectStore implements ObjectStore {
@@ -71,6 +83,51 @@ export class S3ObjectStore implements ObjectStore {
     );
   }
 
+  async writeStream(key: string, body: Readable, contentType: string): Promise<void> {
+    const params = { Bucket: this.bucket, Key: key, Body: body, ContentType: contentType };
+    await new Upload({ client: this.client, params }).done();
+  }
+
+  async createMultipartUpload(key: string): Promise<string> {
+    const { UploadId } = await this.client.send(
+      new CreateMultipartUploadCommand({ Bucket: this.bucket, Key: key }),
+    );
+    if (!UploadId) throw new Error(`the store returned no UploadId for key ${key}`);
+    return UploadId;
+  }
+
+  createPartUrl(key: string, uploadId: string, part: ObjectPart, signedAt: Date): Promise<string> {
+    const command = new UploadPartCommand({
+      ...this.getUploadInput(key, uploadId),
+      PartNumber: part.partNumber,
+      ContentLength: part.byteCount,
+    });
+    return getSignedUrl(this.client, command, { expiresIn: SIGNED_URL_LIFETIME_SEC, signingDate: signedAt });
+  }
+
+  async listParts(key: string, uploadId: string): Promise<ObjectPart[] | null> {
+    const parts = await this.readParts(key, uploadId).catch(ignoreMissingUpload);
+    return (
+      parts && parts.map(({ PartNumber = 0, Size = 0 }) => ({ partNumber: PartNumber, byteCount: Size }))
+    );
+  }
+
+  async completeMultipartUpload(key: string, uploadId: string): Promise<void> {
+    const Parts = (await this.readParts(key, uploadId)).map(({ PartNumber, ETag }) => ({ PartNumber, ETag }));
+    await this.client.send(
+      new CompleteMultipartUploadCommand({
+        ...this.getUploadInput(key, uploadId),
+        MultipartUpload: { Parts },
+      }),
+    );
+  }
+
+  async abortMultipartUpload(key: string, uploadId: string): Promise<void> {
+    await this.client
+      .send(new AbortMultipartUploadCommand(this.getUploadInput(key, uploadId)))
+      .catch(ignoreMissingUpload);
+  }
+
   async copyObject(sourceKey: string, destinationKey: string): Promise<void> {
     await this.client.send(
       new CopyObjectCommand({
@@ -93,5 +150,16 @@ export class S3ObjectStore implements ObjectStore {
       const keys = (page.Contents ?? []).flatMap((object) => object.Key ?? []);
       await Promise.all(keys.map((key) => this.deleteObject(key)));
     }
+  }
+
+  private getUploadInput(key: string, uploadId: string): { Bucket: string; Key: string; UploadId: string } {
+    return { Bucket: this.bucket, Key: key, UploadId: uploadId };
+  }
+
+  private async readParts(key: string, uploadId: string): Promise<Part[]> {
+    const parts: Part[] = [];
+    for await (const page of paginateListParts({ client: this.client }, this.getUploadInput(key, uploadId)))
+      parts.push(...(page.Parts ?? []));
+    return parts;
   }
 }
