@@ -2,6 +2,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { TabNavigator } from './TabNavigator';
 import type { MemberRoutes } from './routes';
+import { ViewAsScreen } from '@/app/profile/ViewAsScreen';
+import { AlbumScreen } from '@/app/albums/AlbumScreen';
+import { AlbumEditorScreen } from '@/app/albums/AlbumEditorScreen';
+import { AlbumOrderScreen } from '@/app/albums/AlbumOrderScreen';
+import { CirclesScreen } from '@/app/circles/CirclesScreen';
+import { CircleScreen } from '@/app/circles/CircleScreen';
+import { FollowsScreen } from '@/app/follows/FollowsScreen';
+import { BlockedAccountsScreen } from '@/app/blocks/BlockedAccountsScreen';
+import { RecentlyDeletedScreen } from '@/app/mediaEdits/RecentlyDeletedScreen';
+import { EditMediaScreen } from '@/app/mediaEdits/EditMediaScreen';
 import { ComposeScreen } from '@/app/create/ComposeScreen';
 import { EditProfileScreen } from '@/app/profile/EditProfileScreen';
 import { ProfileScreen } from '@/app/profile/ProfileScreen';
@@ -17,6 +27,20 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Profile" component={ProfileScreen} getId={({ params }) => params.handle} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="ViewAs" component={ViewAsScreen} />
+      <Stack.Screen name="Album" component={AlbumScreen} />
+      <Stack.Screen name="AlbumEditor" component={AlbumEditorScreen} />
+      <Stack.Screen name="AlbumOrder" component={AlbumOrderScreen} />
+      <Stack.Screen name="Circles" component={CirclesScreen} />
+      <Stack.Screen name="Circle" component={CircleScreen} />
+      <Stack.Screen name="Follows" component={FollowsScreen} />
+      <Stack.Screen name="BlockedAccounts" component={BlockedAccountsScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen
+        name="EditMedia"
+        component={EditMediaScreen}
+        options={{ presentation: 'fullScreenModal' }}
+      />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
         <Stack.Screen name="Compose" component={ComposeScreen} />

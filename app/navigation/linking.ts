@@ -13,6 +13,7 @@ export const LINKING: LinkingOptions<MemberRoutes> = {
       Tabs: { screens: { Timeline: '', Search: 'search', Journal: 'journal' } },
       Profile: 'journal/:handle',
       Media: 'media/:mediaId',
+      Album: 'albums/:albumId',
       Compose: 'compose',
       Uploads: 'uploads',
     },

@@ -1,7 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
+import type { AlbumView } from '@/domain/albums/albumViews';
 import type { MediaView } from '@/domain/media/mediaViews';
+import type { PreviewViewer } from '@/domain/visibility/previewViewer';
+import type { FollowListName } from '@/hooks/follows/useFollowLists';
 import type { MediaFilter } from '@/hooks/media/useMediaQueries';
 
 export type AuthRoutes = {
@@ -21,6 +24,17 @@ export type MemberRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Profile: { handle: string };
   EditProfile: undefined;
+  ViewAs: undefined;
+  Album: { albumId: string; viewAs?: PreviewViewer };
+  /** Without `album`, it creates one. */
+  AlbumEditor: { album?: AlbumView };
+  AlbumOrder: undefined;
+  Circles: undefined;
+  Circle: { circleId: string };
+  Follows: { listName: FollowListName } | undefined;
+  BlockedAccounts: undefined;
+  EditMedia: { items: MediaView[] };
+  RecentlyDeleted: undefined;
   Compose: undefined;
   Uploads: undefined;
   /** `previewMedia` is shown until the list has loaded. */

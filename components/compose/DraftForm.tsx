@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { CaptionInput } from './CaptionInput';
+import { ItemTextsRow } from './ItemTextsRow';
 import { KeywordsField } from './KeywordsField';
 import { LocationRow } from './LocationRow';
-import { AudiencePicker } from '@/components/audience/AudiencePicker';
+import { AlbumRow } from '@/components/albums/AlbumRow';
+import { MediaAudiencePicker } from '@/components/audience/MediaAudiencePicker';
 import { OptionGroup, ToggleRow } from '@/components/ui/OptionRow';
 import { useDraftActions, useDraftAudience, useDraftDetails } from '@/hooks/compose/useDraft';
+import { useDraftAlbum } from '@/hooks/compose/useDraftAlbum';
 import { useLocationAutofill } from '@/hooks/compose/useLocationAutofill';
 
 export function DraftForm(): ReactElement {
   const details = useDraftDetails();
   const audience = useDraftAudience();
   const { updateDetails } = useDraftActions();
+  const { album, selectAlbum } = useDraftAlbum();
   const { isPermissionRefused } = useLocationAutofill();
   return (
     <>
@@ -28,8 +32,11 @@ export function DraftForm(): ReactElement {
           isOn={details.isLocationShown}
           onChange={(isLocationShown) => updateDetails({ isLocationShown })}
         />
+        <AlbumRow album={album} unknownLabel="Loading…" audience={audience} onChange={selectAlbum} />
+        <ItemTextsRow />
       </OptionGroup>
-      <AudiencePicker
+      <MediaAudiencePicker
+        albumAudience={album?.audience ?? null}
         audience={audience}
         onChange={(newAudience) => updateDetails({ audience: newAudience })}
       />

@@ -1,16 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { SignedImage } from './SignedImage';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Touchable } from '@/components/ui/Touchable';
 import type { MediaView } from '@/domain/media/mediaViews';
 import type { Dimensions } from '@/lib/layout/justifiedRows';
 import { getMediaLabel } from '@/lib/media/mediaLabels';
 import { selectListRendition } from '@/lib/media/selectRendition';
+import { SPACING } from '@/lib/theme/metrics';
 
 interface MediaTileProps extends Dimensions {
   media: MediaView;
   onPress: () => void;
   onLongPress?: () => void;
+  /** Makes the tile a checkbox. */
+  isSelected?: boolean;
   /** Badges. */
   children?: ReactNode;
 }
@@ -21,11 +25,14 @@ export function MediaTile({
   height,
   onPress,
   onLongPress,
+  isSelected,
   children,
 }: MediaTileProps): ReactElement {
   return (
     <Touchable
       testID="media-tile"
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
       aria-label={getMediaLabel(media)}
       onPress={onPress}
       onLongPress={onLongPress}
@@ -37,6 +44,13 @@ export function MediaTile({
         style={StyleSheet.absoluteFill}
       />
       {children}
+      {isSelected !== undefined && (
+        <View style={styles.checkMark}>
+          <CheckMark isChecked={isSelected} isOnMedia />
+        </View>
+      )}
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ checkMark: { position: 'absolute', top: SPACING.sm, right: SPACING.sm } });

@@ -15,6 +15,13 @@ export function OwnProfileMenu(): ReactElement {
   const pendingCount = totalCount - postedCount;
 
   const actions: SheetAction[] = [
+    { label: 'Fans and requests', icon: 'people-outline', onPress: () => navigation.navigate('Follows') },
+    { label: 'Blocked accounts', icon: 'ban-outline', onPress: () => navigation.navigate('BlockedAccounts') },
+    {
+      label: 'Recently deleted',
+      icon: 'trash-outline',
+      onPress: () => navigation.navigate('RecentlyDeleted'),
+    },
     { label: 'Uploads', icon: 'cloud-upload-outline', onPress: () => navigation.navigate('Uploads') },
     {
       label: 'Sign out',

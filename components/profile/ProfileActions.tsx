@@ -5,19 +5,31 @@ import { FollowButton } from '@/components/follows/FollowButton';
 import { Button } from '@/components/ui/Button';
 import type { ProfileView } from '@/domain/accounts/accountViews';
 import { useSession } from '@/hooks/session/useSession';
+import { SPACING } from '@/lib/theme/metrics';
+
+const OWNER_ACTIONS = [
+  { label: 'Edit profile', routeName: 'EditProfile' },
+  { label: 'Circles', routeName: 'Circles' },
+  { label: 'View as…', routeName: 'ViewAs' },
+] as const;
 
 export function ProfileActions({ profile }: { profile: ProfileView }): ReactElement {
   const navigation = useNavigation();
   if (useSession().accountId !== profile.id) return <FollowButton profile={profile} style={styles.action} />;
   return (
-    <Button
-      label="Edit profile"
-      variant="secondary"
-      isCompact
-      onPress={() => navigation.navigate('EditProfile')}
-      style={styles.action}
-    />
+    <>
+      {OWNER_ACTIONS.map(({ label, routeName }) => (
+        <Button
+          key={routeName}
+          label={label}
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate(routeName)}
+          style={styles.action}
+        />
+      ))}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({ action: { flex: 1, paddingHorizontal: SPACING.xs } });

@@ -1,17 +1,33 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ProfileActions } from './ProfileActions';
 import { ProfileHeader } from './ProfileHeader';
+import type { ProfileTabProps } from './ProfileTabProps';
+import { AlbumList } from '@/components/albums/AlbumList';
 import { JournalList } from '@/components/journal/JournalList';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import type { ProfileView } from '@/domain/accounts/accountViews';
 
-/** The scrolling part of a profile, for its owner and for visitors. */
-export function ProfileContent({
-  profile,
-  onRefresh,
-}: {
+const TAB_LABELS = { journal: 'Journal', albums: 'Albums' };
+type ProfileTab = keyof typeof TAB_LABELS;
+
+const TAB_LISTS: Record<ProfileTab, (props: ProfileTabProps) => ReactElement> = {
+  journal: JournalList,
+  albums: AlbumList,
+};
+
+interface ProfileContentProps extends Pick<ProfileTabProps, 'viewAs' | 'onRefresh'> {
   profile: ProfileView;
-  onRefresh: () => void;
-}): ReactElement {
-  const header = <ProfileHeader profile={profile} actions={<ProfileActions profile={profile} />} />;
-  return <JournalList owner={profile} header={header} onRefresh={onRefresh} />;
+}
+
+/** The scrolling part of a profile, for its owner, for visitors and for the owner's previews. */
+export function ProfileContent({ profile, viewAs, onRefresh }: ProfileContentProps): ReactElement {
+  const [tab, setTab] = useState<ProfileTab>('journal');
+  const TabList = TAB_LISTS[tab];
+  const header = (
+    <>
+      <ProfileHeader profile={profile} actions={!viewAs && <ProfileActions profile={profile} />} />
+      <SegmentedTabs labels={TAB_LABELS} value={tab} onChange={setTab} />
+    </>
+  );
+  return <TabList owner={profile} viewAs={viewAs} header={header} onRefresh={onRefresh} />;
 }

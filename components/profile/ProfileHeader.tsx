@@ -56,7 +56,7 @@ export function ProfileHeader({
           </Text>
         </Touchable>
       )}
-      <View style={styles.actions}>{actions}</View>
+      {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 }

@@ -28,7 +28,7 @@ interface DisclosureProps {
 }
 
 /** Defers an action until the sheet has closed, so that the action can open a picker, a screen or a sheet. */
-function useDeferredAction(onClose: () => void): {
+export function useDeferredAction(onClose: () => void): {
   closeAndRun: (action: () => void) => void;
   runDeferred: () => void;
 } {

@@ -1,15 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { DELETED_MEDIA_RETENTION_DAYS } from '@/domain/limits';
 import type { MediaView } from '@/domain/media/mediaViews';
 import { copyLink } from '@/hooks/links/copyLink';
-import { useDeleteMediaMutation, useSaveOriginalMutation } from '@/hooks/media/useMediaMutations';
+import { useSaveOriginalMutation } from '@/hooks/media/useMediaMutations';
+import { useSelectionMutation } from '@/hooks/mediaEdits/useMediaEdits';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { getMediaLink } from '@/lib/links/appLinks';
 
 export function ViewerMenu({ media }: { media: MediaView }): ReactElement {
+  const navigation = useNavigation();
   const menu = useDisclosure();
-  const deleteMutation = useDeleteMediaMutation();
+  const deleteMutation = useSelectionMutation('deleteSelection');
   const saveMutation = useSaveOriginalMutation();
   const { id: mediaId, ownerDetails } = media;
 
@@ -19,6 +23,11 @@ export function ViewerMenu({ media }: { media: MediaView }): ReactElement {
   if (ownerDetails) {
     actions.push(
       {
+        label: 'Edit details',
+        icon: 'pencil-outline',
+        onPress: () => navigation.navigate('EditMedia', { items: [media] }),
+      },
+      {
         label: 'Save original',
         icon: 'download-outline',
         onPress: () => saveMutation.mutate({ mediaId, ...ownerDetails }),
@@ -27,10 +36,10 @@ export function ViewerMenu({ media }: { media: MediaView }): ReactElement {
         label: 'Delete',
         icon: 'trash-outline',
         isDestructive: true,
-        onPress: () => deleteMutation.mutate(mediaId),
+        onPress: () => deleteMutation.mutate([mediaId]),
         confirmation: {
           title: 'Delete this photo?',
-          message: 'It leaves your journal and every timeline, with its original.',
+          message: `It leaves your journal and every timeline. You can restore it from Recently deleted for ${DELETED_MEDIA_RETENTION_DAYS} days.`,
           confirmLabel: 'Delete',
         },
       },

@@ -8,7 +8,12 @@ import { useSession } from '@/hooks/session/useSession';
 import { pickPhotos } from '@/services/library/pickPhotos';
 import type { DraftDetails } from '@/stores/compose/DraftStore';
 import { showErrorToast } from '@/stores/toastStore';
-import { checkFreeSpace, type LocalMedia, type RefusedFile } from '@/stores/uploads/localMedia';
+import {
+  checkFreeSpace,
+  type ItemTexts,
+  type LocalMedia,
+  type RefusedFile,
+} from '@/stores/uploads/localMedia';
 
 export function useDraftItems(): LocalMedia[] {
   return useStore(useSession().draftStore.state, (state) => state.items);
@@ -26,6 +31,7 @@ export function useDraftAudience(): MediaAudience {
 
 interface DraftActions {
   updateDetails: (change: Partial<DraftDetails>) => void;
+  updateItemTexts: (itemId: string, texts: ItemTexts) => void;
   removeItem: (item: LocalMedia) => void;
   discardDraft: () => void;
 }
@@ -34,6 +40,7 @@ export function useDraftActions(): DraftActions {
   const { draftStore } = useSession();
   return {
     updateDetails: (change) => void draftStore.updateDetails(change).catch(showErrorToast),
+    updateItemTexts: (itemId, texts) => void draftStore.updateItemTexts(itemId, texts).catch(showErrorToast),
     removeItem: (item) => void draftStore.removeItem(item).catch(showErrorToast),
     discardDraft: () => void draftStore.discardDraft().catch(showErrorToast),
   };

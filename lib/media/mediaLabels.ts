@@ -1,6 +1,7 @@
 import type { MediaView } from '@/domain/media/mediaViews';
 
 /** What a screen reader says for an item. */
-export function getMediaLabel({ caption }: MediaView): string {
-  return caption ? `Photo: ${caption}` : 'Photo';
+export function getMediaLabel({ caption, altText }: MediaView): string {
+  const description = altText || caption;
+  return description ? `Photo: ${description}` : 'Photo';
 }

@@ -11,6 +11,7 @@ import type { UploadStore } from '@/stores/uploads/UploadStore';
 import {
   importFiles,
   localMediaSchema,
+  type ItemTexts,
   type LocalMedia,
   type RefusedFile,
 } from '@/stores/uploads/localMedia';
@@ -36,6 +37,11 @@ export interface DraftState {
 
 function createEmptyDraft(): DraftState {
   return { details: draftDetailsSchema.parse({}), items: [] };
+}
+
+function checkItemTexts({ caption, altText }: ItemTexts, index: number): void {
+  const { error } = postDetailsSchema.pick({ caption: true, altText: true }).safeParse({ caption, altText });
+  if (error) throw new UserFacingError(error.message, `Item ${index + 1}: ${error.issues[0]?.message}`);
 }
 
 /** The post being composed, mirrored on the device. */
@@ -84,6 +90,14 @@ export class DraftStore {
     return refused;
   }
 
+  async updateItemTexts(itemId: string, texts: ItemTexts): Promise<void> {
+    const items = this.state
+      .getState()
+      .items.map((item) => (item.id === itemId ? { ...item, ...texts } : item));
+    this.state.setState({ items });
+    await this.itemStorage.writeRecords(items.filter(({ id }) => id === itemId));
+  }
+
   async removeItem(item: LocalMedia): Promise<void> {
     this.state.setState(({ items }) => ({ items: items.filter(({ id }) => id !== item.id) }));
     await this.itemStorage.deleteRecords([item.id]);
@@ -106,6 +120,7 @@ export class DraftStore {
     });
     if (!result.success)
       throw new UserFacingError(result.error.message, result.error.issues[0]?.message ?? '');
+    items.forEach(checkItemTexts);
     await this.uploadStore.addPost(
       { id: randomUUID(), purpose: 'post', details: result.data, createdAtMs: Date.now() },
       items,

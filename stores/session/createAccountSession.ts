@@ -50,6 +50,7 @@ export async function createAccountSession(
   async function refreshOwnMedia(): Promise<void> {
     await Promise.all([
       queryClient.invalidateQueries(trpc.media.pathFilter()),
+      queryClient.invalidateQueries(trpc.albums.pathFilter()),
       queryClient.invalidateQueries(trpc.accounts.pathFilter()),
     ]);
   }

@@ -25,6 +25,9 @@ export const localMediaSchema = localFileSchema.extend({
   id: z.string(),
   kind: mediaKindSchema,
   selectionIndex: z.number(),
+  /** As typed. A blank caption means the post's. */
+  caption: z.string().optional(),
+  altText: z.string().optional(),
   durationSec: z.number().nullable().default(null),
   /** The editor's export, and the operations that produced it from the original. */
   edit: localFileSchema
@@ -33,6 +36,7 @@ export const localMediaSchema = localFileSchema.extend({
     .default(null),
 });
 export type LocalMedia = z.infer<typeof localMediaSchema>;
+export type ItemTexts = Pick<LocalMedia, 'caption' | 'altText'>;
 
 export async function deleteLocalMedia(
   fileStore: LocalFileStore,

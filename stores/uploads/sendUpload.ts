@@ -59,7 +59,11 @@ export async function sendUpload(
     editedByteCount: item.edit?.byteCount,
     watermarkText: post.watermarkText,
     deviceTimeZone: getDeviceTimeZone(),
-    details: post.details,
+    details: {
+      ...post.details,
+      caption: item.caption?.trim() || post.details.caption,
+      altText: item.altText,
+    },
   });
 
   if (state.status === 'uploading') await sendFiles(services, item, options);

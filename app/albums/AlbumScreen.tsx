@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import type { MemberScreenProps } from '@/app/navigation/routes';
+import { AlbumHeader } from '@/components/albums/AlbumHeader';
+import { AlbumMenu } from '@/components/albums/AlbumMenu';
+import { JournalList } from '@/components/journal/JournalList';
+import { JournalSkeleton } from '@/components/journal/JournalSkeleton';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useAlbumQuery } from '@/hooks/albums/useAlbumQueries';
+
+export function AlbumScreen({ route }: MemberScreenProps<'Album'>): ReactElement {
+  const { albumId, viewAs } = route.params;
+  const albumQuery = useAlbumQuery(albumId, viewAs);
+  const { data } = albumQuery;
+  return (
+    <Screen>
+      <ScreenHeader
+        title={viewAs ? 'Preview' : data ? `@${data.owner.handle}` : 'Album'}
+        actions={data?.album.audience && <AlbumMenu album={data.album} />}
+      />
+      <OfflineBanner />
+      <QueryBoundary query={albumQuery} loadingView={<JournalSkeleton />}>
+        {({ album, owner }) => (
+          <JournalList
+            owner={owner}
+            albumId={albumId}
+            viewAs={viewAs}
+            header={<AlbumHeader album={album} />}
+            onRefresh={albumQuery.refetch}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
