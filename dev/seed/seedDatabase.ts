@@ -1,5 +1,6 @@
 import { seedAccounts } from './seedAccounts';
 import { seedPosts } from './seedPosts';
+import { seedPrivacy } from './seedPrivacy';
 import { InProcessBackend } from '@/dev/backend/InProcessBackend';
 import type { DevInstance } from '@/dev/instance';
 
@@ -15,7 +16,8 @@ export async function seedDatabase(instance: DevInstance): Promise<void> {
     console.log('Seeding...');
     await markerRef.set({ isComplete: false });
     const members = await seedAccounts(backend);
-    await seedPosts(backend, members);
+    const posts = await seedPosts(backend, members);
+    await seedPrivacy(backend, members, posts);
     await backend.runDueTasks();
     await markerRef.set({ isComplete: true });
   } finally {

@@ -1,0 +1,10 @@
+import { CONTENT_OPERATIONS } from './contentOperations';
+import { RELATIONSHIP_OPERATIONS } from './relationshipOperations';
+
+/**
+ * `run({ model, random })` calls the API, makes the same change to the model, and returns its arguments for the
+ * failure log, or null if it does not apply. It runs `setupCount` times first, then at random by `weight`.
+ */
+export const OPERATIONS = [...RELATIONSHIP_OPERATIONS, ...CONTENT_OPERATIONS];
+
+export const WEIGHTED_OPERATIONS = OPERATIONS.flatMap((operation) => Array(operation.weight).fill(operation));
