@@ -26,7 +26,15 @@ function restrictImports(directory, forbiddenDirectories) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '.ci/cache', 'dev/.state', 'dev/public', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    'functions/generated/*.js',
+    '**/.expo',
+    '.ci/cache',
+    'dev/.state',
+    'dev/public',
+    'test-results',
+  ]),
   expoConfig,
   {
     rules: {

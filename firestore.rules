@@ -18,6 +18,10 @@ service cloud.firestore {
       return value is string && value.size() <= maxLength;
     }
 
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9-]{1,128}');
+    }
+
     // Joining fails for a list that holds anything but strings.
     function isIdList(value, maxCount) {
       return value is list && value.size() <= maxCount
@@ -38,17 +42,75 @@ service cloud.firestore {
     match /accountSettings/{accountId} {
       function isValidSettings(settings) {
         return settings.keys().hasOnly([
-            'timeZone', 'defaultAudience', 'defaultWatermark', 'watermarkText', 'updatedAt'
+            'timeZone', 'defaultAudience', 'defaultWatermark', 'watermarkText',
+            'mutedNotifications', 'messagePolicy', 'updatedAt'
           ])
           && isText(settings.timeZone, 64)
           && isAudience(settings.defaultAudience)
           && settings.defaultWatermark is bool
           && isText(settings.watermarkText, 120)
+          && isIdList(settings.mutedNotifications, 20)
+          && settings.messagePolicy in ['everyone', 'followees', 'friends', 'nobody']
           && settings.updatedAt == request.time;
       }
 
       allow get: if isAccount(accountId);
       allow update: if isAccount(accountId) && isValidSettings(request.resource.data);
+    }
+
+    match /accounts/{accountId}/conversationSummaries/{otherAccountId} {
+      allow read: if isAccount(accountId);
+    }
+
+    // The id is the two members' ids, joined by "_".
+    match /conversations/{conversationId} {
+      function getOtherMemberId() {
+        return conversationId.split('_').removeAll([request.auth.uid])[0];
+      }
+
+      function isBlocked() {
+        let relationshipPath = /databases/$(database)/documents/accounts/$(getOtherMemberId())/relationships/$(request.auth.uid);
+        return exists(relationshipPath) && get(relationshipPath).data.isBlocked;
+      }
+
+      function isParticipant() {
+        return isMember()
+          && request.auth.uid in conversationId.split('_')
+          && !exists(/databases/$(database)/documents/deletedAccounts/$(getOtherMemberId()))
+          && !isBlocked();
+      }
+
+      match /messages/{messageId} {
+        // Rules count UTF-16 units, and the limit of 2,200 characters counts an emoji once.
+        function isValidMessage(message) {
+          return message.keys().hasOnly(['clientMessageId', 'senderId', 'text', 'mediaId', 'sentAt', 'readBy'])
+            && isId(message.clientMessageId)
+            && message.senderId == request.auth.uid
+            && isText(message.text, 4400)
+            && (message.mediaId == null ? message.text.size() > 0 : isId(message.mediaId))
+            && message.sentAt == request.time
+            && message.readBy == [];
+        }
+
+        allow read: if isParticipant();
+        // The API creates the conversation, if the recipient's message policy allows it.
+        allow create: if isParticipant()
+          && exists(/databases/$(database)/documents/conversations/$(conversationId))
+          && isValidMessage(request.resource.data);
+        allow delete: if isAccount(resource.data.senderId);
+      }
+
+      match /readStates/{accountId} {
+        function isUnchangedOrNow(field) {
+          return request.resource.data[field] in [resource.data[field], request.time];
+        }
+
+        allow get: if isAccount(accountId);
+        allow update: if isAccount(accountId)
+          && request.resource.data.keys().hasOnly(['lastReadAt', 'clearedAt'])
+          && isUnchangedOrNow('lastReadAt')
+          && isUnchangedOrNow('clearedAt');
+      }
     }
 
     match /media/{mediaId} {

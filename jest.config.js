@@ -21,7 +21,10 @@ function createNodeProject(displayName, testMatch) {
     testMatch,
     testEnvironment: 'node',
     transform: { '\\.[jt]s$': '@swc/jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${SERVER_MODULE_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${SERVER_MODULE_PACKAGES.join('|')})`,
+      '/functions/generated/',
+    ],
     moduleNameMapper,
     modulePathIgnorePatterns,
   };

@@ -13,6 +13,7 @@ const PORT_OFFSETS = {
   logging: 17,
   objectStore: 18,
   readiness: 19,
+  push: 20,
 };
 
 export type DevPorts = Record<keyof typeof PORT_OFFSETS, number>;

@@ -10,6 +10,7 @@ import { setEmulatorVariables, startEmulators } from './processes/emulators';
 import { buildPreviewBundle, startMetro } from './processes/metro';
 import { checkPorts, checkPrograms } from './processes/prerequisites';
 import { watchFunctions } from './processes/watchFunctions';
+import { startPushServer } from './push/pushServer';
 import { SEED_ACCOUNTS } from './seed/seedAccounts';
 import { seedDatabase } from './seed/seedDatabase';
 import { startObjectServer } from './storage/objectServer';
@@ -63,6 +64,7 @@ async function main(): Promise<void> {
   console.log('Starting the emulators and Metro...');
   stopFunctions.push(await watchFunctions(instance));
   await startObjectServer(instance.objectDirectory, listenHost, instance.ports.objectStore);
+  await startPushServer(instance.stateDirectory, listenHost, instance.ports.push);
   const emulators = await startEmulators(instance, {
     emulatorNames: ['auth', 'firestore', 'functions'],
     listenHost,

@@ -53,3 +53,17 @@ export const TIMELINE_PREVIEW_COUNT = 4;
 export const MEDIA_PAGE_SIZE = 60;
 export const ALBUM_PAGE_SIZE = 24;
 export const ACCOUNT_PAGE_SIZE = 20;
+
+export const MAX_SEARCH_LENGTH = 200;
+export const MAX_SEARCH_WORDS = 10;
+export const MAX_SEARCH_RADIUS_KM = 500;
+export const MAX_INDEXED_MEDIA_KEYWORDS = 1000;
+export const SEARCH_PREVIEW_COUNT = 3;
+
+export const MAX_COMMENT_LENGTH = 2200;
+export const MAX_MESSAGE_LENGTH = 2200;
+export const MAX_REPORT_NOTE_LENGTH = 1000;
+export const COMMENT_PAGE_SIZE = 30;
+export const MESSAGE_PAGE_SIZE = 40;
+export const NOTIFICATION_PAGE_SIZE = 20;
+export const MAX_BADGE_COUNT = 9;

@@ -16,6 +16,8 @@ const SETTINGS = {
   defaultAudience: { privacy: 'friends', circleIds: [], accountIds: [] },
   defaultWatermark: false,
   watermarkText: '@owner',
+  mutedNotifications: [],
+  messagePolicy: 'everyone',
 };
 
 function updateSettings(accountId, change) {
@@ -60,6 +62,7 @@ describe.each([
 });
 
 test.each([
+  ['an unknown message policy', { messagePolicy: 'admins' }],
   ['a role', { role: 'admin' }],
   ['a plan', { plan: 'pro' }],
   ['a counter', { followerCount: 1 }],

@@ -9,6 +9,8 @@ export const OWN_ACCOUNT = {
     accountType: 'photographer',
     bio: '',
     website: '',
+    city: null,
+    keywords: [],
     followerCount: 0,
     isFollowedByViewer: false,
     isFollowingViewer: false,
@@ -18,6 +20,8 @@ export const OWN_ACCOUNT = {
     defaultAudience: { privacy: 'friends', circleIds: [], accountIds: [] },
     defaultWatermark: false,
     watermarkText: '@ana_b',
+    mutedNotifications: [],
+    messagePolicy: 'everyone',
   },
 };
 

@@ -15,11 +15,11 @@ import { useOwnAccount } from '@/hooks/accounts/useOwnAccount';
 import { useUpdateProfileMutation } from '@/hooks/accounts/useProfile';
 
 export function EditProfileScreen({ navigation }: MemberScreenProps<'EditProfile'>): ReactElement {
-  const { displayName, accountType, bio, website } = useOwnAccount().profile;
+  const { displayName, accountType, bio, website, keywords } = useOwnAccount().profile;
   const updateMutation = useUpdateProfileMutation();
   const { control, handleSubmit, formState } = useForm<ProfileValues>({
     resolver: zodResolver(profileSchema),
-    defaultValues: { displayName, accountType, bio, website },
+    defaultValues: { displayName, accountType, bio, website, keywords },
   });
   const submitForm = handleSubmit((values) => updateMutation.mutate(values));
 

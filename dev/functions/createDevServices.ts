@@ -3,6 +3,7 @@ import { initializeApp, type App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { DevInstance } from '@/dev/instance';
+import { RecordingPushSender } from '@/dev/push/RecordingPushSender';
 import { LocalObjectStore } from '@/dev/storage/LocalObjectStore';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 import type { TaskScheduler } from '@/functions/src/services/interfaces/TaskScheduler';
@@ -24,6 +25,7 @@ export function createDevServices(
     auth: getAuth(adminApp),
     firestore: getFirestore(adminApp),
     objectStore: new LocalObjectStore(instance.objectDirectory, instance.objectStoreUrl),
+    pushSender: new RecordingPushSender(instance.stateDirectory),
     taskScheduler,
     getCurrentTime: () => new Date(),
   };

@@ -7,6 +7,7 @@ import {
   MIN_HANDLE_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '@/domain/limits';
+import { keywordsSchema } from '@/domain/media/mediaSchemas';
 import { createTextSchema } from '@/domain/text';
 
 export const ACCOUNT_TYPES = [
@@ -63,5 +64,6 @@ export const profileSchema = z.object({
   accountType: accountTypeSchema,
   bio: createTextSchema('A bio', MAX_BIO_LENGTH),
   website: websiteSchema,
+  keywords: keywordsSchema,
 });
 export type ProfileValues = z.infer<typeof profileSchema>;

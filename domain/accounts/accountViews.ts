@@ -1,5 +1,8 @@
 import type { AccountType } from './accountSchemas';
+import type { City } from '@/domain/cities/cities';
 import type { SignedFile } from '@/domain/media/mediaViews';
+import type { MessagePolicy } from '@/domain/messages/messages';
+import type { NotificationCategory } from '@/domain/notifications/notifications';
 import type { Audience } from '@/domain/visibility/audience';
 
 /** What a list row or a post header shows of an account. */
@@ -16,6 +19,8 @@ export interface ProfileView extends AccountSummary {
   accountType: AccountType;
   bio: string;
   website: string;
+  city: City | null;
+  keywords: string[];
   followerCount: number;
   isFollowedByViewer: boolean;
   isFollowingViewer: boolean;
@@ -29,9 +34,12 @@ export interface AccountSettings {
   defaultAudience: Audience;
   defaultWatermark: boolean;
   watermarkText: string;
+  mutedNotifications: NotificationCategory[];
+  messagePolicy: MessagePolicy;
 }
 
 export interface OwnAccountView {
   profile: ProfileView;
   settings: AccountSettings;
+  isHiddenFromSearch: boolean;
 }

@@ -3,6 +3,7 @@ import type { MediaKind, MediaStatus } from './mediaSchemas';
 import type { PhotoDetails } from './photoDetails';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
 import type { AlbumReference } from '@/domain/albums/albumViews';
+import type { Engagement } from '@/domain/engagement/engagement';
 import type { MediaAudience, PrivacyLevel } from '@/domain/visibility/audience';
 
 /** Ordered from the smallest to the largest. */
@@ -72,12 +73,21 @@ export interface DeletedMediaView extends MediaView {
   expiresAtMs: number;
 }
 
+export interface MediaWithOwner {
+  media: MediaView;
+  owner: AccountSummary;
+}
+
 export interface TimelinePost {
   id: string;
+  /** Set for an item that a followed account shared with one of its circles. */
+  sharer: AccountSummary | null;
   owner: AccountSummary;
   /** The number of items that the viewer can see. */
   mediaCount: number;
   previewMedia: MediaView[];
+  /** Of the first item. */
+  engagement: Engagement;
 }
 
 export interface UploadState {

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import type { PushGatewayConfig } from './services/implementations/HttpPushSender';
 import type { S3Config } from './services/implementations/S3ObjectStore';
 import { parseEnvironment } from '@/domain/parseEnvironment';
 
 /** The variables that Secret Manager supplies. */
-export const SECRET_NAMES = ['OBJECT_STORE_SECRET_ACCESS_KEY'];
+export const SECRET_NAMES = ['OBJECT_STORE_SECRET_ACCESS_KEY', 'PUSH_GATEWAY_ACCESS_TOKEN'];
 
 const objectStoreSchema = z.object({
   OBJECT_STORE_ENDPOINT: z.url({ protocol: /^https?$/ }),
@@ -11,6 +12,12 @@ const objectStoreSchema = z.object({
   OBJECT_STORE_BUCKET: z.string().min(1),
   OBJECT_STORE_ACCESS_KEY_ID: z.string().min(1),
   OBJECT_STORE_SECRET_ACCESS_KEY: z.string().min(1),
+});
+
+const pushGatewaySchema = z.object({
+  PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }),
+  PUSH_GATEWAY_ACCESS_TOKEN: z.string().min(1),
+  PUSH_IOS_TOPIC: z.string().min(1),
 });
 
 type Variables = Record<string, string | undefined>;
@@ -26,10 +33,20 @@ export function readObjectStoreConfig(variables: Variables): S3Config {
   };
 }
 
+function readPushGatewayConfig(variables: Variables): PushGatewayConfig {
+  const environment = parseEnvironment(pushGatewaySchema, variables);
+  return {
+    url: environment.PUSH_GATEWAY_URL,
+    accessToken: environment.PUSH_GATEWAY_ACCESS_TOKEN,
+    iosTopic: environment.PUSH_IOS_TOPIC,
+  };
+}
+
 export interface ServerConfig {
+  pushGateway: PushGatewayConfig;
   objectStore: S3Config;
 }
 
 export function readServerConfig(variables: Variables): ServerConfig {
-  return { objectStore: readObjectStoreConfig(variables) };
+  return { objectStore: readObjectStoreConfig(variables), pushGateway: readPushGatewayConfig(variables) };
 }

@@ -1,8 +1,10 @@
 import { onInit } from 'firebase-functions/v2/core';
+import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { onTaskDispatched } from 'firebase-functions/v2/tasks';
 import { handleApiRequest } from './api/handleApiRequest';
+import { CONVERSATION_TRIGGER_PATH, handleConversationWrite } from './messages/handleConversationWrite';
 import type { ServerServices } from './services/interfaces/ServerServices';
 import type { Task } from './tasks/Task';
 import { PERIODIC_JOBS } from './tasks/periodicJobs';
@@ -29,6 +31,16 @@ export function createFunctions({
     handleApiRequest(services, request, response),
   );
 
+  const conversationTrigger = onDocumentWritten(
+    { document: CONVERSATION_TRIGGER_PATH, retry: true, secrets },
+    ({ params, data }) =>
+      handleConversationWrite(services, {
+        ...params,
+        before: data?.before.data(),
+        after: data?.after.data(),
+      }),
+  );
+
   const taskQueues = Object.entries(TASK_QUEUES).map(([queueName, options]) => [
     queueName,
     onTaskDispatched<Task>({ ...options, secrets }, (request) => runTask(services, request.data)),
@@ -41,5 +53,5 @@ export function createFunctions({
     }),
   ]);
 
-  return { api, ...Object.fromEntries([...taskQueues, ...periodicJobs]) };
+  return { api, conversationTrigger, ...Object.fromEntries([...taskQueues, ...periodicJobs]) };
 }

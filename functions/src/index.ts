@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { readServerConfig, SECRET_NAMES } from './config';
 import { createFunctions } from './createFunctions';
 import { FirebaseTaskScheduler } from './services/implementations/FirebaseTaskScheduler';
+import { HttpPushSender } from './services/implementations/HttpPushSender';
 import { S3ObjectStore } from './services/implementations/S3ObjectStore';
 
 const firebaseApp = initializeApp();
@@ -16,6 +17,7 @@ export = createFunctions({
       auth: getAuth(firebaseApp),
       firestore: getFirestore(firebaseApp),
       objectStore: new S3ObjectStore(config.objectStore),
+      pushSender: new HttpPushSender(config.pushGateway),
       taskScheduler: new FirebaseTaskScheduler(firebaseApp),
       getCurrentTime: () => new Date(),
     };

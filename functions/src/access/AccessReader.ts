@@ -1,4 +1,4 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { getRelationships } from './relationships';
 import type { Audience, MediaAudience } from '@/domain/visibility/audience';
 import { canViewContent } from '@/domain/visibility/canViewContent';
@@ -27,6 +27,7 @@ export interface StoredContent {
  */
 export class AccessReader {
   private readonly documents = new Map<string, Promise<unknown>>();
+  private blockedIds?: Promise<string[]>;
 
   constructor(
     readonly services: ServerServices,
@@ -66,6 +67,23 @@ export class AccessReader {
       this.readAlbumAudience(content),
     ]);
     return access !== null && canViewContent(access.viewer, { ...content, albumAudience });
+  }
+
+  /** The accounts that block the viewer or that the viewer blocks. */
+  readBlockedIds(): Promise<string[]> {
+    this.blockedIds ??= getRelationships(this.services.firestore, this.viewerId)
+      .where('isBlocked', '==', true)
+      .select()
+      .get()
+      .then(({ docs }) => docs.map(({ id }) => id));
+    return this.blockedIds;
+  }
+
+  /** Saves a later `readDocument` the read of a document that a query has returned. */
+  keepDocument<Document>(snapshot: QueryDocumentSnapshot<Document>): Document {
+    const document = snapshot.data();
+    this.documents.set(snapshot.ref.path, Promise.resolve(document));
+    return document;
   }
 
   readDocument<Document>(ref: DocumentReference<Document>): Promise<Document | undefined> {

@@ -1,6 +1,7 @@
 import type { CollectionReference, DocumentReference, Firestore, Timestamp } from 'firebase-admin/firestore';
 import type { ProfileValues } from '@/domain/accounts/accountSchemas';
 import type { AccountSettings } from '@/domain/accounts/accountViews';
+import type { City } from '@/domain/cities/cities';
 import { getCollection } from '@/functions/src/firestore/getCollection';
 
 export interface AccountDocument extends ProfileValues {
@@ -9,9 +10,10 @@ export interface AccountDocument extends ProfileValues {
   followerCount: number;
   isFollowApprovalRequired: boolean;
   activeCircleIds: string[];
-  searchTokens: string[];
-  /** The handle. It orders search results. */
-  sortKey: string;
+  city: City | null;
+  isHiddenFromSearch: boolean;
+  searchEntryId: string | null;
+  notificationsReadAtMs: number;
   createdAt: Timestamp;
   deletedAt: Timestamp | null;
 }

@@ -33,6 +33,8 @@ export async function createProfileView(services: ServerServices, access: OwnerA
     accountType: account.accountType,
     bio: account.bio,
     website: account.website,
+    city: account.city,
+    keywords: account.keywords,
     followerCount: account.followerCount,
     isFollowedByViewer: viewer.relationship.isFollower,
     isFollowingViewer: viewer.relationship.isFollowee,
@@ -53,5 +55,9 @@ export async function readOwnAccountView(
   const settingsDocument = settingsSnapshot.data();
   if (!access || !settingsDocument) return null;
   const { updatedAt, ...settings } = settingsDocument;
-  return { profile: await createProfileView(services, access), settings };
+  return {
+    profile: await createProfileView(services, access),
+    settings,
+    isHiddenFromSearch: access.account.isHiddenFromSearch,
+  };
 }

@@ -4,13 +4,15 @@ import { createAccountSummary, createProfileView, readOwnAccountView } from './a
 import { setAvatar } from './avatars';
 import { createAccount } from './createAccount';
 import { handleSchema, newAccountSchema, profileSchema } from '@/domain/accounts/accountSchemas';
+import { cityIdSchema } from '@/domain/cities/cities';
 import { idSchema } from '@/domain/identifiers';
 import { timeZoneSchema } from '@/domain/journal/journalDate';
 import { MAX_AUDIENCE_ACCOUNTS } from '@/domain/limits';
-import { createSearchTokens } from '@/domain/search/searchTokens';
 import { AccessReader } from '@/functions/src/access/AccessReader';
 import { createNotFoundError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure, publicProcedure } from '@/functions/src/api/trpc';
+import { createCityView, requireCity } from '@/functions/src/cities/cityIndex';
+import { addKnownCity, indexAccount } from '@/functions/src/search/indexAccount';
 
 const handleInputSchema = z.object({ handle: handleSchema });
 
@@ -22,7 +24,10 @@ export const accountsRouter = createRouter({
 
   createAccount: memberProcedure
     .input(newAccountSchema.extend({ timeZone: timeZoneSchema.catch('UTC') }))
-    .mutation(({ ctx, input }) => createAccount(ctx.services, ctx.callerId, input)),
+    .mutation(async ({ ctx, input }) => {
+      await createAccount(ctx.services, ctx.callerId, input);
+      await indexAccount(ctx.services, ctx.callerId);
+    }),
 
   getOwnAccount: memberProcedure.query(({ ctx }) => readOwnAccountView(ctx.services, ctx.callerId)),
 
@@ -51,12 +56,15 @@ export const accountsRouter = createRouter({
     }),
 
   updateProfile: memberProcedure
-    .input(profileSchema)
-    .mutation(async ({ ctx: { services, callerId }, input }) => {
-      const { account } = await new AccessReader(services, callerId).requireOwnerAccess(callerId);
+    .input(profileSchema.partial({ keywords: true }).extend({ cityId: cityIdSchema.nullish() }))
+    .mutation(async ({ ctx: { services, callerId }, input: { cityId, keywords = [], ...values } }) => {
+      await new AccessReader(services, callerId).requireOwnerAccess(callerId);
+      const city = cityId ? createCityView(await requireCity(cityId)) : null;
+      if (city) await addKnownCity(services, city.id);
       await getAccounts(services.firestore)
         .doc(callerId)
-        .update({ ...input, searchTokens: createSearchTokens([account.handle, input.displayName]) });
+        .update({ ...values, keywords, city });
+      await indexAccount(services, callerId);
     }),
 
   removeAvatar: memberProcedure.mutation(({ ctx }) => setAvatar(ctx.services, ctx.callerId, null)),

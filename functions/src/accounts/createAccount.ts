@@ -1,7 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { getAccounts, getAccountSettingsRef, getHandleRef } from './accountDocuments';
 import type { NewAccount } from '@/domain/accounts/accountSchemas';
-import { createSearchTokens } from '@/domain/search/searchTokens';
 import { createAudience } from '@/domain/visibility/audience';
 import { ApiError } from '@/functions/src/api/errors';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
@@ -36,8 +35,11 @@ export async function createAccount(
       followerCount: 0,
       isFollowApprovalRequired: false,
       activeCircleIds: [],
-      searchTokens: createSearchTokens([handle]),
-      sortKey: handle,
+      keywords: [],
+      city: null,
+      isHiddenFromSearch: false,
+      searchEntryId: null,
+      notificationsReadAtMs: 0,
       createdAt,
       deletedAt: null,
     });
@@ -46,6 +48,8 @@ export async function createAccount(
       defaultAudience: createAudience('friends'),
       defaultWatermark: false,
       watermarkText: `@${handle}`,
+      mutedNotifications: [],
+      messagePolicy: 'everyone',
       updatedAt: createdAt,
     });
   });

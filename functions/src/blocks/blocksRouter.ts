@@ -39,6 +39,8 @@ async function blockAccount(services: ServerServices, block: BlockPair): Promise
   await services.taskScheduler.enqueueTask({ type: 'revokeIndividualGrants', ...block });
   await services.taskScheduler.enqueueTask({ type: 'syncTimeline', ownerId: blockerId, viewerId: blockedId });
   await services.taskScheduler.enqueueTask({ type: 'syncTimeline', ownerId: blockedId, viewerId: blockerId });
+  for (const accountId of [blockerId, blockedId])
+    await services.taskScheduler.enqueueTask({ type: 'indexAccount', accountId });
 }
 
 export const blocksRouter = createRouter({

@@ -5,6 +5,7 @@ import { readRelationship, writeRelationship, type AccountPair } from '@/functio
 import { deleteMembership, readActiveCircleIds } from '@/functions/src/circles/circleMemberships';
 import { createCreationFields } from '@/functions/src/firestore/createCreationFields';
 import { getFollowId, getFollowRequests, writeFollow } from '@/functions/src/follows/followDocuments';
+import { getConversationSummaries } from '@/functions/src/messages/conversationDocuments';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 /** One direction of a pair of accounts. */
@@ -64,7 +65,10 @@ export async function writeBlock(
         ...block,
         ...createCreationFields(services.getCurrentTime(), blockedId),
       });
-      for (const state of pairStates) deleteFollowAndMemberships(services, transaction, state);
+      for (const state of pairStates) {
+        deleteFollowAndMemberships(services, transaction, state);
+        transaction.delete(getConversationSummaries(firestore, state.ownerId).doc(state.viewerId));
+      }
     } else {
       transaction.delete(blockRef);
     }

@@ -11,6 +11,7 @@ import { AccessReader } from '@/functions/src/access/AccessReader';
 import { readRelationship, writeRelationship } from '@/functions/src/access/relationships';
 import { getAccounts } from '@/functions/src/accounts/accountDocuments';
 import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
+import { enqueueNotification } from '@/functions/src/notifications/notificationTasks';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 import { syncTimeline } from '@/functions/src/timeline/syncTimeline';
 
@@ -83,5 +84,12 @@ export async function setFollow(
   // The first batch runs in the request, so the timeline's next page already has the new posts.
   await syncTimeline(services, pair);
   if (isFollowedBack) await services.taskScheduler.enqueueTask({ type: 'syncTimeline', ...reversePair });
+  await services.taskScheduler.enqueueTask({ type: 'indexAccount', accountId: followeeId });
+  if (action === 'request') {
+    await enqueueNotification(services, followeeId, {
+      type: status === 'following' ? 'follower' : 'followRequest',
+      actorId: followerId,
+    });
+  }
   return status;
 }

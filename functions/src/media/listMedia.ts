@@ -40,6 +40,6 @@ export async function listMedia(
     query: query.orderBy('sortKey', 'desc'),
     cursor,
     pageSize,
-    createItem: (snapshot) => createMediaView(reader, snapshot.data()),
+    createItem: (snapshot) => createMediaView(reader, reader.keepDocument(snapshot)),
   });
 }

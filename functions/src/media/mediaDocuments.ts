@@ -3,6 +3,7 @@ import type { MediaFailureReason } from '@/domain/media/mediaFailures';
 import type { MediaKind, MediaPurpose, MediaStatus, PostDetails } from '@/domain/media/mediaSchemas';
 import type { RenditionName } from '@/domain/media/mediaViews';
 import type { AccessGroups } from '@/functions/src/access/accessGroups';
+import type { EngagementFields } from '@/functions/src/engagement/engagementDocuments';
 import { getCollection } from '@/functions/src/firestore/getCollection';
 import type { CaptureMetadata } from '@/functions/src/rendering/readPhotoDetails';
 
@@ -36,7 +37,7 @@ export interface MediaOutput extends SourceKeys, CaptureMetadata {
   renditions: Record<RenditionName, StoredRendition>;
 }
 
-export interface MediaFields extends PostDetails {
+export interface MediaFields extends PostDetails, EngagementFields {
   id: string;
   ownerId: string;
   postId: string;
@@ -66,6 +67,8 @@ export interface MediaDocument extends MediaFields {
   isListed: boolean;
   accessKey: string;
   audienceKeys: string[];
+  /** The search words of a listed public item's keywords. */
+  publicKeywords: string[];
 }
 
 export interface PostDocument {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { listMedia } from './listMedia';
 import { getMediaCollection } from './mediaDocuments';
 import { createMediaView } from './mediaViews';
+import { readMediaWithOwner } from './readMediaWithOwner';
 import { signFile } from './signFile';
 import { idSchema } from '@/domain/identifiers';
 import { getMediaIdFromKey, STORAGE_KEY_PATTERN } from '@/domain/media/storageKeys';
@@ -9,7 +10,6 @@ import { cursorSchema } from '@/domain/pagination';
 import { previewViewerSchema } from '@/domain/visibility/previewViewer';
 import { AccessReader } from '@/functions/src/access/AccessReader';
 import { createProfileReader } from '@/functions/src/access/createProfileReader';
-import { createAccountSummary } from '@/functions/src/accounts/accountViews';
 import { createNotFoundError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
 import { deleteMedia } from '@/functions/src/mediaEdits/deletedMedia';
@@ -29,17 +29,10 @@ export const mediaRouter = createRouter({
     )
     .query(async ({ ctx, input }) => listMedia(await createProfileReader(ctx, input.viewAs), input)),
 
-  getMedia: memberProcedure.input(mediaInputSchema).query(async ({ ctx: { services, callerId }, input }) => {
-    const reader = new AccessReader(services, callerId);
-    const media = await createMediaView(
-      reader,
-      await reader.readDocument(getMediaCollection(services.firestore).doc(input.mediaId)),
-    );
-    if (!media) throw createNotFoundError();
-    return {
-      media,
-      owner: await createAccountSummary(services, await reader.requireOwnerAccess(media.ownerId)),
-    };
+  getMedia: memberProcedure.input(mediaInputSchema).query(async ({ ctx, input }) => {
+    const result = await readMediaWithOwner(new AccessReader(ctx.services, ctx.callerId), input.mediaId);
+    if (!result) throw createNotFoundError();
+    return result;
   }),
 
   /** Signs a key only if the caller's view of its item contains that key. */

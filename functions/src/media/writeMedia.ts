@@ -1,17 +1,23 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { getMediaCollection, getPosts, type MediaDocument, type MediaFields } from './mediaDocuments';
+import { splitSearchWords } from '@/domain/search/searchTokens';
 import { getStricterAudience, type Audience } from '@/domain/visibility/audience';
 import { getAudienceKeys } from '@/domain/visibility/audienceKeys';
 import { getAccessKey } from '@/functions/src/access/accessGroups';
 import { getAlbumAudience, getAlbumCountsRef, getAlbums } from '@/functions/src/albums/albumDocuments';
 import { createNotFoundError } from '@/functions/src/api/errors';
+import { countPublicKeywords } from '@/functions/src/search/publicKeywords';
 
 function addIndexFields(media: MediaFields, albumAudience: Audience | null): MediaDocument {
+  const isListed = media.purpose === 'post' && media.status === 'ready' && media.deletedAt === null;
+  const audience = getStricterAudience(media.audience, albumAudience);
   return {
     ...media,
-    isListed: media.purpose === 'post' && media.status === 'ready' && media.deletedAt === null,
+    isListed,
+    publicKeywords:
+      isListed && audience.privacy === 'public' ? [...new Set(media.keywords.flatMap(splitSearchWords))] : [],
     accessKey: getAccessKey(media),
-    audienceKeys: getAudienceKeys(getStricterAudience(media.audience, albumAudience)),
+    audienceKeys: getAudienceKeys(audience),
   };
 }
 
@@ -54,6 +60,13 @@ export function writeMedia(
     const album = fields.albumId ? await transaction.get(getAlbums(firestore).doc(fields.albumId)) : null;
     const next = addIndexFields(fields, album && getAlbumAudience(album.data(), fields.ownerId));
     transaction.set(mediaRef, next);
+    countPublicKeywords(
+      firestore,
+      transaction,
+      next.ownerId,
+      previous?.publicKeywords ?? [],
+      next.publicKeywords,
+    );
     if (previous?.isListed !== next.isListed || previous.accessKey !== next.accessKey) {
       if (previous?.isListed) countListedMedia(firestore, transaction, previous, -1);
       if (next.isListed) countListedMedia(firestore, transaction, next, 1);

@@ -95,5 +95,7 @@ export async function updateMedia(
     return { ...media, ...changes, ...accessChanges.get(media.accessKey)?.fields };
   });
   if (accessChanges.size > 0) await enqueueFanOut(services, updatedItems);
+  if (changes.keywords)
+    await services.taskScheduler.enqueueTask({ type: 'indexAccount', accountId: ownerId });
   return { status: 'updated' };
 }

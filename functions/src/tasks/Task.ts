@@ -2,6 +2,10 @@ import type { AlbumTask } from '@/functions/src/albums/albumTasks';
 import type { BlockTask } from '@/functions/src/blocks/blockTasks';
 import type { CircleTask } from '@/functions/src/circles/circleTasks';
 import type { MediaTask } from '@/functions/src/media/mediaTasks';
+import type { NotificationTask } from '@/functions/src/notifications/notificationTasks';
+import type { SearchTask } from '@/functions/src/search/indexAccount';
+import type { ShareTask } from '@/functions/src/shares/shareTasks';
 import type { TimelineTask } from '@/functions/src/timeline/timelineTasks';
 
-export type Task = AlbumTask | BlockTask | CircleTask | MediaTask | TimelineTask;
+export type Task =
+  AlbumTask | BlockTask | CircleTask | MediaTask | NotificationTask | SearchTask | ShareTask | TimelineTask;

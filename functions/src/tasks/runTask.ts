@@ -4,7 +4,10 @@ import { albumTaskHandlers } from '@/functions/src/albums/albumTasks';
 import { blockTaskHandlers } from '@/functions/src/blocks/blockTasks';
 import { circleTaskHandlers } from '@/functions/src/circles/circleTasks';
 import { mediaTaskHandlers } from '@/functions/src/media/mediaTasks';
+import { notificationTaskHandlers } from '@/functions/src/notifications/notificationTasks';
+import { searchTaskHandlers } from '@/functions/src/search/indexAccount';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
+import { shareTaskHandlers } from '@/functions/src/shares/shareTasks';
 import { timelineTaskHandlers } from '@/functions/src/timeline/timelineTasks';
 
 const TASK_HANDLERS: TaskHandlers<Task> = {
@@ -12,6 +15,9 @@ const TASK_HANDLERS: TaskHandlers<Task> = {
   ...blockTaskHandlers,
   ...circleTaskHandlers,
   ...mediaTaskHandlers,
+  ...notificationTaskHandlers,
+  ...searchTaskHandlers,
+  ...shareTaskHandlers,
   ...timelineTaskHandlers,
 };
 

@@ -5,6 +5,7 @@ import { createViewer } from '@/domain/visibility/relationship';
 import { AccessReader } from '@/functions/src/access/AccessReader';
 import { getRelationships } from '@/functions/src/access/relationships';
 import { getPosts } from '@/functions/src/media/mediaDocuments';
+import { notifyPostAudience } from '@/functions/src/notifications/notifyPostAudience';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 const FOLLOWER_BATCH_SIZE = 500;
@@ -56,6 +57,10 @@ export async function fanOutPost(
       addTimelineEntry(firestore, batch, follower.id, postId, post);
   }
   await batch.commit();
+  if (!afterViewerId) {
+    await notifyPostAudience(services, postId, post, groups);
+    await services.taskScheduler.enqueueTask({ type: 'indexAccount', accountId: ownerId });
+  }
 
   const lastFollower = followers.docs[FOLLOWER_BATCH_SIZE - 1];
   if (lastFollower)

@@ -1,41 +1,79 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { pruneTimelineEntry } from './pruneTimelineEntry';
-import { getTimelineEntries, type TimelineEntry } from './timelineDocuments';
+import { getTimelineEntries, type CircleShare, type TimelineEntry } from './timelineDocuments';
 import { TIMELINE_PAGE_SIZE, TIMELINE_PREVIEW_COUNT } from '@/domain/limits';
 import type { TimelinePost } from '@/domain/media/mediaViews';
 import type { Page } from '@/domain/pagination';
-import { AccessReader } from '@/functions/src/access/AccessReader';
+import { AccessReader, type OwnerAccess } from '@/functions/src/access/AccessReader';
 import { readVisibleGroups } from '@/functions/src/access/accessGroups';
 import { createAccountSummary } from '@/functions/src/accounts/accountViews';
+import { readEngagement } from '@/functions/src/engagement/readEngagement';
 import { readPage } from '@/functions/src/firestore/readPage';
 import { listMedia } from '@/functions/src/media/listMedia';
 import { getPosts } from '@/functions/src/media/mediaDocuments';
+import { readMediaWithOwner } from '@/functions/src/media/readMediaWithOwner';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
+
+type PostContent = Pick<TimelinePost, 'owner' | 'sharer' | 'mediaCount' | 'previewMedia'>;
+
+async function readPostContent(
+  reader: AccessReader,
+  access: OwnerAccess,
+  postId: string,
+): Promise<PostContent | null> {
+  const { ownerId } = access;
+  const post = await reader.readDocument(getPosts(reader.services.firestore).doc(postId));
+  const { mediaCount } = await readVisibleGroups(reader, ownerId, post?.accessGroups ?? {});
+  if (mediaCount === 0) return null;
+  const { items: previewMedia } = await listMedia(reader, {
+    ownerId,
+    postId,
+    pageSize: Math.min(mediaCount, TIMELINE_PREVIEW_COUNT),
+  });
+  return {
+    owner: await createAccountSummary(reader.services, access),
+    sharer: null,
+    mediaCount,
+    previewMedia,
+  };
+}
+
+async function readShareContent(
+  reader: AccessReader,
+  sharerAccess: OwnerAccess,
+  share: CircleShare,
+): Promise<PostContent | null> {
+  if (!sharerAccess.viewer.relationship.circleIds.includes(share.circleId)) return null;
+  const source = await readMediaWithOwner(reader, share.mediaId);
+  return (
+    source && {
+      owner: source.owner,
+      sharer: await createAccountSummary(reader.services, sharerAccess),
+      mediaCount: 1,
+      previewMedia: [source.media],
+    }
+  );
+}
+
+async function readEntryContent(
+  reader: AccessReader,
+  entry: QueryDocumentSnapshot<TimelineEntry>,
+): Promise<PostContent | null> {
+  const { ownerId, share } = entry.data();
+  const access = await reader.readOwnerAccess(ownerId);
+  if (!access?.viewer.relationship.isFollower) return null;
+  return share ? readShareContent(reader, access, share) : readPostContent(reader, access, entry.id);
+}
 
 async function createTimelinePost(
   reader: AccessReader,
   entry: QueryDocumentSnapshot<TimelineEntry>,
 ): Promise<TimelinePost | null> {
-  const { ownerId } = entry.data();
-  const [access, post] = await Promise.all([
-    reader.readOwnerAccess(ownerId),
-    reader.readDocument(getPosts(reader.services.firestore).doc(entry.id)),
-  ]);
-  const { mediaCount } = await readVisibleGroups(reader, ownerId, post?.accessGroups ?? {});
-  if (!access?.viewer.relationship.isFollower || mediaCount === 0) {
-    await pruneTimelineEntry(entry);
-    return null;
-  }
-
-  const pageSize = Math.min(mediaCount, TIMELINE_PREVIEW_COUNT);
-  const { items: previewMedia } = await listMedia(reader, { ownerId, postId: entry.id, pageSize });
-  if (previewMedia.length === 0) return null;
-  return {
-    id: entry.id,
-    owner: await createAccountSummary(reader.services, access),
-    mediaCount,
-    previewMedia,
-  };
+  const content = await readEntryContent(reader, entry);
+  if (!content) await pruneTimelineEntry(entry);
+  const leadMedia = content?.previewMedia[0];
+  const engagement = leadMedia && (await readEngagement(reader, leadMedia.id));
+  return content && engagement ? { ...content, id: entry.id, engagement } : null;
 }
 
 export function listTimeline(

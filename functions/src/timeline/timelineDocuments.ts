@@ -8,9 +8,18 @@ import {
 import { getCollection } from '@/functions/src/firestore/getCollection';
 import type { PostDocument } from '@/functions/src/media/mediaDocuments';
 
-/** An index entry, keyed by the post's id. It grants nothing: every read checks the post again. */
+export interface CircleShare {
+  circleId: string;
+  mediaId: string;
+  sourceOwnerId: string;
+  sharedAtMs: number;
+}
+
+/** An index entry, keyed by the post's id unless it is a share. It grants nothing: every read checks its content again. */
 export interface TimelineEntry {
+  /** The followed account, which posted or shared the content. */
   ownerId: string;
+  share?: CircleShare;
   sortKey: string;
   indexedAt: Timestamp;
 }

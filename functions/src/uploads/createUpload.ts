@@ -54,6 +54,16 @@ async function readOrCreatePost(
   }
 }
 
+/** An attachment's audience is the other member of its conversation. */
+function checkAttachmentAudience({ purpose, details: { audience, albumId } }: NewUpload): void {
+  if (purpose !== 'attachment' || (audience.accountIds.length === 1 && albumId === null)) return;
+  throw new ApiError({
+    code: 'BAD_REQUEST',
+    message: `an attachment has privacy "${audience.privacy}" and albumId ${albumId}, expected one individual and no album`,
+    userMessage: 'An attachment goes to one person.',
+  });
+}
+
 function checkUploadLimits({ purpose, kind, byteCount, editedByteCount }: NewUpload): void {
   const isPhotoRequired = purpose === 'avatar' || editedByteCount !== null;
   const rejection =
@@ -76,6 +86,7 @@ export async function createUpload(
 ): Promise<MediaDocument> {
   const { mediaId, postId, purpose, kind, selectionIndex, byteCount, details } = upload;
   checkUploadLimits(upload);
+  checkAttachmentAudience(upload);
 
   const { ownerId: postOwnerId, journalDate, uploadedAt } = await readOrCreatePost(services, ownerId, upload);
   if (postOwnerId !== ownerId) throw createNotFoundError();

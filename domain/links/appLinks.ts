@@ -1,0 +1,19 @@
+export const LINK_PREFIX = 'dayroll://';
+
+export const FOLLOW_REQUESTS_LINK = `${LINK_PREFIX}fans/requests`;
+
+export function getJournalLink(handle: string): string {
+  return `${LINK_PREFIX}journal/${handle}`;
+}
+
+export function getMediaLink(mediaId: string): string {
+  return `${LINK_PREFIX}media/${mediaId}`;
+}
+
+export function getCommentsLink(mediaId: string): string {
+  return `${LINK_PREFIX}comments/${mediaId}`;
+}
+
+export function getConversationLink(accountId: string): string {
+  return `${LINK_PREFIX}messages/${accountId}`;
+}

@@ -1,0 +1,50 @@
+import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { getRelationships } from '@/functions/src/access/relationships';
+import { notifyAccounts } from '@/functions/src/notifications/notificationTasks';
+import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
+import type { TaskHandlers } from '@/functions/src/tasks/TaskHandlers';
+import { getTimelineEntries, type CircleShare } from '@/functions/src/timeline/timelineDocuments';
+
+const MEMBER_BATCH_SIZE = 100;
+
+export interface ShareTask {
+  type: 'shareToCircle';
+  sharerId: string;
+  share: CircleShare;
+  afterMemberId?: string;
+}
+
+/** Notifies one batch of a circle's members, and indexes the share for those who follow the sharer. */
+async function shareToCircle(services: ServerServices, task: ShareTask): Promise<void> {
+  const { firestore } = services;
+  const { sharerId, share, afterMemberId } = task;
+  const query = getRelationships(firestore, sharerId)
+    .where('circleIds', 'array-contains', share.circleId)
+    .orderBy(FieldPath.documentId());
+  const { docs: members } = await (afterMemberId ? query.startAfter(afterMemberId) : query)
+    .limit(MEMBER_BATCH_SIZE)
+    .get();
+
+  const entryId = `${sharerId}_${share.mediaId}`;
+  const entry = {
+    ownerId: sharerId,
+    share,
+    sortKey: `${new Date(share.sharedAtMs).toISOString()}_${entryId}`,
+    indexedAt: FieldValue.serverTimestamp(),
+  };
+  const batch = firestore.batch();
+  for (const member of members) {
+    if (member.data().isFollower) batch.set(getTimelineEntries(firestore, member.id).doc(entryId), entry);
+  }
+  await batch.commit();
+  await notifyAccounts(
+    services,
+    { type: 'share', actorId: sharerId, mediaId: share.mediaId },
+    members.map(({ id }) => id),
+  );
+
+  const lastMember = members[MEMBER_BATCH_SIZE - 1];
+  if (lastMember) await services.taskScheduler.enqueueTask({ ...task, afterMemberId: lastMember.id });
+}
+
+export const shareTaskHandlers: TaskHandlers<ShareTask> = { shareToCircle };
