@@ -6,7 +6,6 @@ import {
   openTab,
   signIn,
   submitPost,
-  swipe,
   test,
 } from '@/__tests__/support/browserTest';
 import { createJpeg, createJpegs } from '@/__tests__/support/images';
@@ -164,10 +163,14 @@ test('dragging an album changes the order that visitors see', async ({ page, bac
   await openProfile(page, owner, owner);
   await openAlbums(page);
   await getButton(page, 'Reorder').click();
-  await getButton(page, 'Reorder Newer').hover();
-  const { x, y } = await getButton(page, 'Reorder Newer').boundingBox();
+  const handle = getButton(page, 'Reorder Newer');
+  await handle.hover();
+  const { x, y } = await handle.boundingBox();
 
-  await swipe(page, { x: x + 20, y: y + 20 }, { x: x + 20, y: y + 130 });
+  await page.mouse.down();
+  await expect(handle).toHaveAttribute('aria-selected', 'true');
+  await page.mouse.move(x + 20, y + 130, { steps: 12 });
+  await page.mouse.up();
 
   await expect
     .poll(async () =>

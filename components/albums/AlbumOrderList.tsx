@@ -42,6 +42,7 @@ export function AlbumOrderList({
           <Pressable
             role="button"
             aria-label={`Reorder ${album.title}`}
+            aria-selected={isActive}
             accessibilityActions={MOVE_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) =>
               saveMove(index, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))

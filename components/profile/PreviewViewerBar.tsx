@@ -2,13 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AccountPicker } from '@/components/accounts/AccountPicker';
 import { PRIVACY_LABELS } from '@/components/audience/privacyLabels';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
 import type { PreviewViewer } from '@/domain/visibility/previewViewer';
 import { useCirclesQuery } from '@/hooks/circles/useCircles';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { SPACING } from '@/lib/theme/metrics';
+
+/** Cuts through a third row of chips, which shows that the bar scrolls. */
+const MAX_BAR_HEIGHT = 124;
 
 const GENERAL_VIEWERS = [
   { type: 'public', label: 'The public' },
@@ -34,37 +37,32 @@ export function PreviewViewerBar({ viewer, onChange }: PreviewViewerBarProps): R
 
   return (
     <>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="View as"
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
-      >
-        {GENERAL_VIEWERS.map(({ type, label }) => (
+      <ScrollView style={styles.bar} contentContainerStyle={styles.chips}>
+        <ChipGroup radioLabel="View as">
+          {GENERAL_VIEWERS.map(({ type, label }) => (
+            <Chip
+              key={type}
+              label={label}
+              isSelected={viewer.type === type}
+              onPress={() => onChange({ type })}
+            />
+          ))}
           <Chip
-            key={type}
-            label={label}
-            isSelected={viewer.type === type}
-            onPress={() => onChange({ type })}
+            label={viewer.type === 'account' ? accountName : 'One member'}
+            trailingIcon="chevron-down"
+            isSelected={viewer.type === 'account'}
+            onPress={accountSheet.onOpen}
           />
-        ))}
-        <Chip
-          label={viewer.type === 'account' ? accountName : 'One member'}
-          trailingIcon="chevron-down"
-          isSelected={viewer.type === 'account'}
-          onPress={accountSheet.onOpen}
-        />
-        {circles.map(({ id, name }) => (
-          <Chip
-            key={id}
-            label={name}
-            icon={PRIVACY_LABELS.circle.icon}
-            isSelected={viewer.type === 'circle' && viewer.circleId === id}
-            onPress={() => onChange({ type: 'circle', circleId: id })}
-          />
-        ))}
+          {circles.map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              icon={PRIVACY_LABELS.circle.icon}
+              isSelected={viewer.type === 'circle' && viewer.circleId === id}
+              onPress={() => onChange({ type: 'circle', circleId: id })}
+            />
+          ))}
+        </ChipGroup>
       </ScrollView>
       <Sheet {...accountSheet} title="View as one member" isTall>
         <AccountPicker
@@ -78,6 +76,6 @@ export function PreviewViewerBar({ viewer, onChange }: PreviewViewerBarProps): R
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  bar: { flexGrow: 0, flexShrink: 0, maxHeight: MAX_BAR_HEIGHT },
+  chips: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ProfileActions } from './ProfileActions';
 import { ProfileHeader } from './ProfileHeader';
@@ -6,6 +7,7 @@ import { AlbumList } from '@/components/albums/AlbumList';
 import { JournalList } from '@/components/journal/JournalList';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import type { ProfileView } from '@/domain/accounts/accountViews';
+import { useSession } from '@/hooks/session/useSession';
 
 const TAB_LABELS = { journal: 'Journal', albums: 'Albums' };
 type ProfileTab = keyof typeof TAB_LABELS;
@@ -21,11 +23,17 @@ interface ProfileContentProps extends Pick<ProfileTabProps, 'viewAs' | 'onRefres
 
 /** The scrolling part of a profile, for its owner, for visitors and for the owner's previews. */
 export function ProfileContent({ profile, viewAs, onRefresh }: ProfileContentProps): ReactElement {
+  const navigation = useNavigation();
+  const isOwner = useSession().accountId === profile.id && !viewAs;
   const [tab, setTab] = useState<ProfileTab>('journal');
   const TabList = TAB_LISTS[tab];
   const header = (
     <>
-      <ProfileHeader profile={profile} actions={!viewAs && <ProfileActions profile={profile} />} />
+      <ProfileHeader
+        profile={profile}
+        onFollowersPress={isOwner ? () => navigation.navigate('Follows') : undefined}
+        actions={!viewAs && <ProfileActions profile={profile} />}
+      />
       <SegmentedTabs labels={TAB_LABELS} value={tab} onChange={setTab} />
     </>
   );

@@ -16,9 +16,12 @@ const AVATAR_SIZE = 84;
 export function ProfileHeader({
   profile,
   actions,
+  onFollowersPress,
 }: {
   profile: ProfileView;
   actions: ReactNode;
+  /** Opens the list of fans, which only the owner has. */
+  onFollowersPress?: () => void;
 }): ReactElement {
   const styles = useStyles();
   const { displayName, accountType, followerCount, bio, website, isFollowedByViewer, isFollowingViewer } =
@@ -32,7 +35,7 @@ export function ProfileHeader({
       <Text role="heading" variant="title" isCentered numberOfLines={2}>
         {displayName}
       </Text>
-      <Text variant="footnote" color="textSecondary" isCentered>
+      <Text variant="footnote" color="textSecondary" isCentered onPress={onFollowersPress}>
         {`${joinDetails(ACCOUNT_TYPE_LABELS[accountType], relationshipLabel)} · `}
         <Text variant="footnote" weight="semibold">
           {formatNumber(followerCount)}

@@ -1,4 +1,4 @@
-import { AggregateQuery, Firestore, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
+import { Firestore, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
 
 export interface FirestoreCounts {
   readCount: number;
@@ -7,11 +7,10 @@ export interface FirestoreCounts {
 
 type Method = (this: unknown, ...args: unknown[]) => unknown;
 
-/** Every other public read and write goes through one of these. */
+/** A document's own get, set, update and delete go through these. */
 const READ_METHODS: [prototype: object, name: string][] = [
   [Firestore.prototype, 'getAll'],
   [Query.prototype, 'get'],
-  [AggregateQuery.prototype, 'get'],
   [Transaction.prototype, 'get'],
   [Transaction.prototype, 'getAll'],
 ];
@@ -37,7 +36,7 @@ function observeMethod(prototype: object, name: string, onResult: (result: unkno
 
 /**
  * Counts the document reads and writes that this process makes while `action` runs, so run nothing beside it.
- * Each attempt of a transaction counts, and an aggregation counts as one read.
+ * Each attempt of a transaction counts. Aggregations, streams and listeners are not counted.
  */
 export async function countFirestoreOperations<Result>(
   action: () => Promise<Result>,
