@@ -6,6 +6,7 @@ import { LOOPBACK_HOST } from './addresses';
 import { getTestEmail, TEST_PASSWORD } from './backend/members';
 import { startTaskTimers } from './functions/taskTimers';
 import { DEFAULT_BASE_PORT, getBasePort, getDevInstance, type DevInstance } from './instance';
+import { copyCanvasKit } from './processes/copyCanvasKit';
 import { setEmulatorVariables, startEmulators } from './processes/emulators';
 import { buildPreviewBundle, startMetro } from './processes/metro';
 import { checkPorts, checkPrograms } from './processes/prerequisites';
@@ -70,6 +71,7 @@ async function main(): Promise<void> {
     listenHost,
     shouldKeepData: !flags.test,
   });
+  await copyCanvasKit();
   const metro = startMetro(instance, flags.test);
   stopFunctions.push(emulators.stop, metro.stop);
   setEmulatorVariables(instance);

@@ -2,8 +2,8 @@ export const BYTES_PER_MEGABYTE = 1_000_000;
 
 export const MAX_PHOTO_BYTES = 50 * BYTES_PER_MEGABYTE;
 export const MAX_PHOTO_PIXELS = 250_000_000;
-/** The editor holds two bitmaps of this size, of 100 MB each. */
-export const MAX_EDITED_PIXELS = 25_000_000;
+/** An export holds two bitmaps. At this edge and 4:3, each takes 108 MB. */
+export const MAX_EDITED_EDGE = 6000;
 
 export const MAX_RECORDING_BYTES = 2000 * BYTES_PER_MEGABYTE;
 export const MAX_RECORDING_SEC = 600;

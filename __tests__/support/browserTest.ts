@@ -100,7 +100,7 @@ export async function pickFiles(page, buttonName, files) {
 /** Opens Compose with `files` in the draft. */
 export async function composePost(page, files) {
   await getButton(page, 'New post').click();
-  await pickFiles(page, 'Choose photos', files);
+  await pickFiles(page, 'Choose from library', files);
   await expect(getButton(page, /^Post \d/)).toBeVisible();
 }
 

@@ -50,6 +50,7 @@ export function createFakeServices(overrides = {}) {
     fileUploader: { putFile: jest.fn(async () => ({ status: 200, body: '' })) },
     locationService: { getCurrentCity: jest.fn(async () => ({ status: 'granted', cityName: 'Lisbon' })) },
     mediaSaver: { saveToLibrary: jest.fn(async () => 'saved') },
+    videoPosterReader: { readPoster: async (uri) => ({ uri }) },
     ...overrides,
   };
 }

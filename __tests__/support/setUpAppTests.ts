@@ -12,6 +12,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-video', () => jest.requireActual('./fakeVideoPlayer').expoVideoMock);
 // The icon font loads asynchronously, which would update components after a test has ended.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 // Jest has no layout, so FlashList is given a window and a row size.

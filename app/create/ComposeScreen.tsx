@@ -16,13 +16,15 @@ import {
   useDraftActions,
   useDraftItems,
   usePostDraftMutation,
+  useRefusedFiles,
 } from '@/hooks/compose/useDraft';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
-import { formatCount } from '@/lib/formatting/numbers';
+import { formatMediaCount } from '@/lib/media/mediaKindLabels';
 
 export function ComposeScreen({ navigation }: MemberScreenProps<'Compose'>): ReactElement {
   const items = useDraftItems();
-  const { discardDraft } = useDraftActions();
+  const refusedFiles = useRefusedFiles();
+  const { discardDraft, dismissRefusedFiles } = useDraftActions();
   const addMutation = useAddDraftFilesMutation();
   const postMutation = usePostDraftMutation();
   const discardSheet = useDisclosure();
@@ -46,22 +48,26 @@ export function ComposeScreen({ navigation }: MemberScreenProps<'Compose'>): Rea
       <OfflineBanner detail="Your post will wait until you reconnect" />
       <ScreenBody>
         {addMutation.isError && <ErrorNotice error={addMutation.error} onRetry={addMutation.mutate} />}
-        <RefusedFilesNotice files={addMutation.data ?? []} onDismiss={addMutation.reset} />
+        <RefusedFilesNotice files={refusedFiles} onDismiss={dismissRefusedFiles} />
         {hasItems && <DraftMediaStrip isAdding={addMutation.isPending} onAddMore={addMutation.mutate} />}
         {hasItems && <DraftForm />}
         {!hasItems && postMutation.isIdle && (
           <EmptyState
             icon="images-outline"
             title="What did you see today?"
-            message="Choose as many photos as you like. They are kept exactly as you shot them."
-            action={{ label: 'Choose photos', isLoading: addMutation.isPending, onPress: addMutation.mutate }}
+            message="Choose as many photos and videos as you like. They are kept exactly as you shot them."
+            action={{
+              label: 'Choose from library',
+              isLoading: addMutation.isPending,
+              onPress: addMutation.mutate,
+            }}
           />
         )}
       </ScreenBody>
       {hasItems && (
         <ScreenFooter>
           <Button
-            label={`Post ${formatCount(items.length, 'photo')}`}
+            label={`Post ${formatMediaCount(items)}`}
             isLoading={postMutation.isPending}
             isDisabled={addMutation.isPending}
             onPress={postDraft}

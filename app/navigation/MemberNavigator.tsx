@@ -2,19 +2,21 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { TabNavigator } from './TabNavigator';
 import type { MemberRoutes } from './routes';
-import { ViewAsScreen } from '@/app/profile/ViewAsScreen';
-import { AlbumScreen } from '@/app/albums/AlbumScreen';
 import { AlbumEditorScreen } from '@/app/albums/AlbumEditorScreen';
 import { AlbumOrderScreen } from '@/app/albums/AlbumOrderScreen';
-import { CirclesScreen } from '@/app/circles/CirclesScreen';
-import { CircleScreen } from '@/app/circles/CircleScreen';
-import { FollowsScreen } from '@/app/follows/FollowsScreen';
+import { AlbumScreen } from '@/app/albums/AlbumScreen';
 import { BlockedAccountsScreen } from '@/app/blocks/BlockedAccountsScreen';
-import { RecentlyDeletedScreen } from '@/app/mediaEdits/RecentlyDeletedScreen';
-import { EditMediaScreen } from '@/app/mediaEdits/EditMediaScreen';
+import { CircleScreen } from '@/app/circles/CircleScreen';
+import { CirclesScreen } from '@/app/circles/CirclesScreen';
+import { CaptureScreen } from '@/app/create/CaptureScreen';
 import { ComposeScreen } from '@/app/create/ComposeScreen';
+import { EditorScreen } from '@/app/create/EditorScreen';
+import { FollowsScreen } from '@/app/follows/FollowsScreen';
+import { EditMediaScreen } from '@/app/mediaEdits/EditMediaScreen';
+import { RecentlyDeletedScreen } from '@/app/mediaEdits/RecentlyDeletedScreen';
 import { EditProfileScreen } from '@/app/profile/EditProfileScreen';
 import { ProfileScreen } from '@/app/profile/ProfileScreen';
+import { ViewAsScreen } from '@/app/profile/ViewAsScreen';
 import { UploadsScreen } from '@/app/uploads/UploadsScreen';
 import { MediaScreen } from '@/app/viewer/MediaScreen';
 import { ViewerScreen } from '@/app/viewer/ViewerScreen';
@@ -43,6 +45,8 @@ export function MemberNavigator(): ReactElement {
       />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Compose" component={ComposeScreen} />
       </Stack.Group>
       <Stack.Group screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}>

@@ -55,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.slice(0, CREATE_BUTTON_INDEX)}
-      <Touchable aria-label="New post" onPress={() => navigation.navigate('Compose')} style={styles.tab}>
+      <Touchable aria-label="New post" onPress={() => navigation.navigate('Capture')} style={styles.tab}>
         <View style={styles.createButton}>
           <Icon name="add" size="lg" color="textOnAccent" />
         </View>

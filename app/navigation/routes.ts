@@ -6,6 +6,7 @@ import type { MediaView } from '@/domain/media/mediaViews';
 import type { PreviewViewer } from '@/domain/visibility/previewViewer';
 import type { FollowListName } from '@/hooks/follows/useFollowLists';
 import type { MediaFilter } from '@/hooks/media/useMediaQueries';
+import type { LocalMedia } from '@/stores/uploads/localMedia';
 
 export type AuthRoutes = {
   Welcome: undefined;
@@ -36,6 +37,9 @@ export type MemberRoutes = {
   EditMedia: { items: MediaView[] };
   RecentlyDeleted: undefined;
   Compose: undefined;
+  Capture: undefined;
+  /** `item` is in the draft. Cancelling a new capture discards it. */
+  Editor: { item: LocalMedia; isNewCapture?: boolean };
   Uploads: undefined;
   /** `previewMedia` is shown until the list has loaded. */
   Viewer: { owner: AccountSummary; filter: MediaFilter; mediaId: string; previewMedia?: MediaView[] };

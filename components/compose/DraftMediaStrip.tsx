@@ -1,14 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { EditButton } from './EditButton';
+import { DurationBadge } from '@/components/media/DurationBadge';
 import { LocalImage } from '@/components/media/LocalImage';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { isRecordingKind } from '@/domain/media/mediaSchemas';
 import { useDraftActions, useDraftItems } from '@/hooks/compose/useDraft';
 import { createThemedStyles, useColors } from '@/hooks/ui/useTheme';
-import { formatByteCount, formatCount, joinDetails } from '@/lib/formatting/numbers';
+import { formatByteCount, joinDetails } from '@/lib/formatting/numbers';
 import { getTileAspectRatio } from '@/lib/layout/justifiedRows';
+import { formatMediaCount } from '@/lib/media/mediaKindLabels';
 import { RADII, SIZES, SPACING } from '@/lib/theme/metrics';
 import type { LocalMedia } from '@/stores/uploads/localMedia';
 
@@ -19,7 +23,12 @@ function DraftTile({ item, index }: { item: LocalMedia; index: number }): ReactE
   const { removeItem } = useDraftActions();
   return (
     <View style={styles.tile}>
-      <LocalImage media={item} style={[styles.image, { width: TILE_HEIGHT * getTileAspectRatio(item) }]} />
+      <LocalImage
+        media={item}
+        style={[styles.image, { width: TILE_HEIGHT * getTileAspectRatio(item.edit ?? item) }]}
+      />
+      <DurationBadge kind={item.kind} durationSec={item.durationSec} />
+      {!isRecordingKind(item.kind) && <EditButton item={item} index={index} />}
       <Touchable
         aria-label={`Remove item ${index + 1}`}
         onPress={() => removeItem(item)}
@@ -58,7 +67,7 @@ export function DraftMediaStrip({
       </View>
       <View style={styles.summary}>
         <Text variant="caption" color="textSecondary" style={styles.summaryText}>
-          {joinDetails(formatCount(items.length, 'photo'), formatByteCount(byteCount), 'originals are kept')}
+          {joinDetails(formatMediaCount(items), formatByteCount(byteCount), 'originals are kept')}
         </Text>
         <Touchable
           aria-label="Add more"

@@ -7,6 +7,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUploadState } from '@/hooks/uploads/useUploadState';
 import type { Dimensions } from '@/lib/layout/justifiedRows';
+import { getUploadByteCount } from '@/stores/uploads/localMedia';
 import type { UploadItem } from '@/stores/uploads/uploadRecords';
 
 const MIN_WIDTH_FOR_LABEL = 100;
@@ -15,7 +16,7 @@ function getBadge(item: UploadItem, sentByteCount: number | undefined): { icon: 
   if (item.status === 'failed') return { icon: 'alert-circle', label: 'Failed' };
   if (item.status === 'processing') return { icon: 'sync', label: 'Preparing' };
   if (sentByteCount === undefined) return { icon: 'time-outline', label: 'Queued' };
-  return { icon: 'arrow-up', label: `${Math.round((100 * sentByteCount) / item.byteCount)}%` };
+  return { icon: 'arrow-up', label: `${Math.round((100 * sentByteCount) / getUploadByteCount(item))}%` };
 }
 
 /** A journal tile for an item that is still in the upload queue. */

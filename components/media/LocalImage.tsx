@@ -1,10 +1,18 @@
 import { Image } from 'expo-image';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { useServices } from '@/hooks/session/useServices';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import type { MediaKind } from '@/domain/media/mediaSchemas';
+import { useLocalPreview } from '@/hooks/media/useLocalPreview';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { LocalMedia } from '@/stores/uploads/localMedia';
+
+const KIND_ICONS: Record<MediaKind, IconName> = {
+  photo: 'image-outline',
+  strip: 'image-outline',
+  video: 'videocam-outline',
+  audio: 'mic-outline',
+};
 
 /** The preview of a file in the draft or the queue. An icon shows through if the device cannot decode it. */
 export function LocalImage({
@@ -15,15 +23,14 @@ export function LocalImage({
   style: StyleProp<ViewStyle>;
 }): ReactElement {
   const styles = useStyles();
-  const { fileStore } = useServices();
-  const uri = useMemo(() => fileStore.getFileUri(media.fileName), [fileStore, media.fileName]);
+  const source = useLocalPreview(media);
   return (
     <View style={[styles.frame, style]}>
-      <Icon name="image-outline" color="textSecondary" />
-      {uri !== null && (
+      <Icon name={KIND_ICONS[media.kind]} color="textSecondary" />
+      {source && (
         <Image
           accessibilityLabel=""
-          source={{ uri }}
+          source={source}
           recyclingKey={media.id}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { DurationBadge } from './DurationBadge';
 import { SignedImage } from './SignedImage';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Touchable } from '@/components/ui/Touchable';
@@ -43,6 +44,7 @@ export function MediaTile({
         thumbHash={media.thumbHash}
         style={StyleSheet.absoluteFill}
       />
+      <DurationBadge kind={media.kind} durationSec={media.durationSec} />
       {children}
       {isSelected !== undefined && (
         <View style={styles.checkMark}>

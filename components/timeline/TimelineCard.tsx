@@ -9,8 +9,9 @@ import { MediaRow } from '@/components/media/MediaRow';
 import { MediaTile } from '@/components/media/MediaTile';
 import type { TimelinePost } from '@/domain/media/mediaViews';
 import { formatTimeAgo } from '@/lib/formatting/dates';
-import { formatCount, formatNumber, joinDetails } from '@/lib/formatting/numbers';
+import { formatNumber, joinDetails } from '@/lib/formatting/numbers';
 import { createPostRows } from '@/lib/layout/justifiedRows';
+import { formatMediaCount } from '@/lib/media/mediaKindLabels';
 import { SPACING } from '@/lib/theme/metrics';
 
 export const TimelineCard = memo(function TimelineCard({
@@ -33,7 +34,7 @@ export const TimelineCard = memo(function TimelineCard({
         detail={joinDetails(
           leadMedia.locationName,
           formatTimeAgo(leadMedia.uploadedAtMs),
-          mediaCount > 1 && formatCount(mediaCount, 'photo'),
+          mediaCount > 1 && formatMediaCount(previewMedia, mediaCount),
         )}
         onPress={() => navigation.navigate('Profile', { handle: owner.handle })}
       >

@@ -9,6 +9,7 @@ import { useIsOffline } from '@/hooks/ui/useIsOffline';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { useUploadSummary, type UploadSummary } from '@/hooks/uploads/useUploadState';
 import { formatCount, formatNumber, joinDetails } from '@/lib/formatting/numbers';
+import { formatMediaCount } from '@/lib/media/mediaKindLabels';
 import { SIZES, SPACING } from '@/lib/theme/metrics';
 
 function getBannerText({
@@ -38,9 +39,7 @@ export function UploadBanner(): ReactElement | null {
     return (
       <OfflineBanner
         detail={
-          activeItems.length > 0
-            ? `${formatCount(activeItems.length, 'photo')} will post when you reconnect`
-            : undefined
+          activeItems.length > 0 ? `${formatMediaCount(activeItems)} will post when you reconnect` : undefined
         }
       />
     );

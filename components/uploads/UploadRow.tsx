@@ -8,7 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/ui/useTheme';
 import { useUploadState } from '@/hooks/uploads/useUploadState';
 import { formatMegabytes, formatNumber } from '@/lib/formatting/numbers';
+import { MEDIA_KIND_TITLES } from '@/lib/media/mediaKindLabels';
 import { RADII, SIZES, SPACING } from '@/lib/theme/metrics';
+import { getUploadByteCount } from '@/stores/uploads/localMedia';
 import type { UploadItem } from '@/stores/uploads/uploadRecords';
 
 const THUMBNAIL_SIZE = 56;
@@ -17,7 +19,7 @@ function getStatusText(item: UploadItem, sentByteCount: number | undefined): str
   if (item.failure) return item.failure.message;
   if (item.status === 'processing') return 'Preparing copies';
   if (sentByteCount === undefined) return item.failureCount > 0 ? 'Trying again' : 'Queued';
-  return `${formatMegabytes(sentByteCount)} of ${formatMegabytes(item.byteCount)} MB`;
+  return `${formatMegabytes(sentByteCount)} of ${formatMegabytes(getUploadByteCount(item))} MB`;
 }
 
 interface UploadRowProps {
@@ -30,7 +32,9 @@ export const UploadRow = memo(function UploadRow({ item, onRetry, onCancel }: Up
   const colors = useColors();
   const sentByteCount = useUploadState((state) => state.sentByteCounts.get(item.id));
   const isAvatar = useUploadState((state) => state.posts.get(item.postId)?.purpose === 'avatar');
-  const title = isAvatar ? 'Profile photo' : `Photo ${formatNumber(item.selectionIndex + 1)}`;
+  const title = isAvatar
+    ? 'Profile photo'
+    : `${MEDIA_KIND_TITLES[item.kind]} ${formatNumber(item.selectionIndex + 1)}`;
 
   return (
     <View testID="upload-row" style={styles.row}>
@@ -41,7 +45,7 @@ export const UploadRow = memo(function UploadRow({ item, onRetry, onCancel }: Up
           {getStatusText(item, sentByteCount)}
         </Text>
         {sentByteCount !== undefined && (
-          <ProgressBar label={title} fraction={sentByteCount / item.byteCount} />
+          <ProgressBar label={title} fraction={sentByteCount / getUploadByteCount(item)} />
         )}
       </View>
       {item.failure?.canRetry && (

@@ -8,6 +8,7 @@ import { ViewerPage } from './ViewerPage';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
 import type { MediaView } from '@/domain/media/mediaViews';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
+import { usePlayback } from '@/hooks/viewer/usePlayback';
 import { useViewerGestures } from '@/hooks/viewer/useViewerGestures';
 import { formatNumber } from '@/lib/formatting/numbers';
 import { fitInside } from '@/lib/layout/justifiedRows';
@@ -38,6 +39,7 @@ export function MediaPager({
   const styles = useStyles();
   const frame = useSafeAreaFrame();
   const [isOverlayShown, setIsOverlayShown] = useState(true);
+  const playback = usePlayback(media);
   const { gesture, motion } = useViewerGestures({
     frame,
     content: fitInside(media, frame),
@@ -92,6 +94,7 @@ export function MediaPager({
               isCurrent={item === media}
               frame={frame}
               motion={motion}
+              playback={item === media ? playback : null}
             />
           ))}
         </View>
@@ -101,6 +104,7 @@ export function MediaPager({
           <ViewerOverlay
             media={media}
             owner={owner}
+            playback={playback}
             positionLabel={
               items.length > 1
                 ? `${formatNumber(index + 1)} of ${formatNumber(items.length)}${hasMoreItems ? '+' : ''}`

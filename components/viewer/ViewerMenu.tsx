@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useRenditionActions } from './useRenditionActions';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { DELETED_MEDIA_RETENTION_DAYS } from '@/domain/limits';
@@ -9,36 +10,41 @@ import { useSaveOriginalMutation } from '@/hooks/media/useMediaMutations';
 import { useSelectionMutation } from '@/hooks/mediaEdits/useMediaEdits';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { getMediaLink } from '@/lib/links/appLinks';
+import { getMediaNoun } from '@/lib/media/mediaKindLabels';
 
 export function ViewerMenu({ media }: { media: MediaView }): ReactElement {
   const navigation = useNavigation();
   const menu = useDisclosure();
   const deleteMutation = useSelectionMutation('deleteSelection');
   const saveMutation = useSaveOriginalMutation();
+  const renditionActions = useRenditionActions(media);
   const { id: mediaId, ownerDetails } = media;
 
   const actions: SheetAction[] = [
     { label: 'Copy link', icon: 'link-outline', onPress: () => copyLink(getMediaLink(mediaId)) },
   ];
   if (ownerDetails) {
+    const saveAction: SheetAction = {
+      label: 'Save original',
+      icon: 'download-outline',
+      onPress: () => saveMutation.mutate({ mediaId, ...ownerDetails }),
+    };
     actions.push(
       {
         label: 'Edit details',
         icon: 'pencil-outline',
         onPress: () => navigation.navigate('EditMedia', { items: [media] }),
       },
-      {
-        label: 'Save original',
-        icon: 'download-outline',
-        onPress: () => saveMutation.mutate({ mediaId, ...ownerDetails }),
-      },
+      // The photo library takes no audio.
+      ...(media.kind === 'audio' ? [] : [saveAction]),
+      ...renditionActions,
       {
         label: 'Delete',
         icon: 'trash-outline',
         isDestructive: true,
         onPress: () => deleteMutation.mutate([mediaId]),
         confirmation: {
-          title: 'Delete this photo?',
+          title: `Delete this ${getMediaNoun(media.kind)}?`,
           message: `It leaves your journal and every timeline. You can restore it from Recently deleted for ${DELETED_MEDIA_RETENTION_DAYS} days.`,
           confirmLabel: 'Delete',
         },

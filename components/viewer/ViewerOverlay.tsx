@@ -3,6 +3,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PhotoDetailsRow } from './PhotoDetailsRow';
+import { PlaybackControls } from './PlaybackControls';
+import { RenderStateNotice } from './RenderStateNotice';
 import { ViewerMenu } from './ViewerMenu';
 import { AccountRow } from '@/components/accounts/AccountRow';
 import { AudienceBadge } from '@/components/audience/AudienceBadge';
@@ -12,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
 import type { MediaView } from '@/domain/media/mediaViews';
 import { useColors } from '@/hooks/ui/useTheme';
+import type { Playback } from '@/hooks/viewer/usePlayback';
 import { formatTimeAgo } from '@/lib/formatting/dates';
 import { joinDetails } from '@/lib/formatting/numbers';
 import { SPACING } from '@/lib/theme/metrics';
@@ -21,12 +25,19 @@ const MAX_CAPTION_HEIGHT = 240;
 interface ViewerOverlayProps {
   media: MediaView;
   owner: AccountSummary;
+  playback: Playback | null;
   positionLabel: string;
   onClose: () => void;
 }
 
 /** The controls and details above and below the picture. */
-export function ViewerOverlay({ media, owner, positionLabel, onClose }: ViewerOverlayProps): ReactElement {
+export function ViewerOverlay({
+  media,
+  owner,
+  playback,
+  positionLabel,
+  onClose,
+}: ViewerOverlayProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { mediaOverlay, mediaBackground, transparent } = useColors();
@@ -47,6 +58,8 @@ export function ViewerOverlay({ media, owner, positionLabel, onClose }: ViewerOv
         locations={[0, 0.3, 1]}
         style={[styles.details, { paddingBottom: insets.bottom + SPACING.lg }]}
       >
+        <RenderStateNotice media={media} />
+        {playback && <PlaybackControls key={media.id} {...playback} />}
         <AccountRow
           account={owner}
           avatarShape="square"
@@ -64,6 +77,7 @@ export function ViewerOverlay({ media, owner, positionLabel, onClose }: ViewerOv
         <View style={styles.caption}>
           <MediaCaption media={media} maxHeight={MAX_CAPTION_HEIGHT} />
         </View>
+        <PhotoDetailsRow media={media} />
       </LinearGradient>
     </>
   );

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { PlaybackSurface } from './PlaybackSurface';
 import { SignedImage } from '@/components/media/SignedImage';
+import { isRecordingKind } from '@/domain/media/mediaSchemas';
 import type { MediaView } from '@/domain/media/mediaViews';
+import type { Playback } from '@/hooks/viewer/usePlayback';
 import type { ViewerMotion } from '@/hooks/viewer/useViewerGestures';
 import { fitInside, type Dimensions } from '@/lib/layout/justifiedRows';
 import { getMediaLabel } from '@/lib/media/mediaLabels';
@@ -14,9 +17,17 @@ interface ViewerPageProps {
   isCurrent: boolean;
   frame: Dimensions;
   motion: ViewerMotion;
+  playback: Playback | null;
 }
 
-export function ViewerPage({ media, index, isCurrent, frame, motion }: ViewerPageProps): ReactElement {
+export function ViewerPage({
+  media,
+  index,
+  isCurrent,
+  frame,
+  motion,
+  playback,
+}: ViewerPageProps): ReactElement {
   const { zoom, offsetX, offsetY, pagePosition, dismissOffset } = motion;
   const pageStyle = useAnimatedStyle(() => ({
     transform: [
@@ -47,7 +58,8 @@ export function ViewerPage({ media, index, isCurrent, frame, motion }: ViewerPag
           thumbHash={media.thumbHash}
           style={StyleSheet.absoluteFill}
         />
-        {isCurrent && (
+        {playback && <PlaybackSurface media={media} playback={playback} />}
+        {isCurrent && !isRecordingKind(media.kind) && (
           <SignedImage
             file={media.renditions.display}
             allowDownscaling={false}

@@ -64,6 +64,17 @@ export function findOperation<Type extends EditOperation['type']>(
   return operations.find((operation): operation is OperationOfType<Type> => operation.type === type);
 }
 
+export function findLayer<Type extends Layer['type']>(
+  operations: EditOperation[],
+  type: Type,
+  id: string | null,
+): OperationOfType<Type> | undefined {
+  return findOperation(
+    operations.filter((operation) => isLayer(operation) && operation.id === id),
+    type,
+  );
+}
+
 function getOperationKey(operation: EditOperation): string {
   return isLayer(operation) ? operation.id : operation.type;
 }
@@ -90,6 +101,8 @@ export function hasEffect(operation: EditOperation): boolean {
       return [operation.exposure, operation.contrast, operation.saturation, operation.warmth].some(Boolean);
     case 'crop':
       return operation.rect.width < 1 || operation.rect.height < 1;
+    case 'text':
+      return operation.text.trim() !== '';
     case 'meme':
       return (operation.topText + operation.bottomText).trim() !== '';
     default:

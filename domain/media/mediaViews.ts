@@ -28,6 +28,8 @@ export type RenderState = 'current' | 'updating' | 'failed';
 export interface OwnerMediaDetails {
   originalKey: string;
   originalFormat: string;
+  /** False for an avatar or an attachment. */
+  isPost: boolean;
   isEdited: boolean;
   isWatermarked: boolean;
   isDetailsHidden: boolean;

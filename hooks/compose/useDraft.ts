@@ -1,11 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useStore } from 'zustand';
+import { useDraftWatermark } from './useDraftWatermark';
 import type { MediaAudience } from '@/domain/visibility/audience';
 import { useOwnAccount } from '@/hooks/accounts/useOwnAccount';
 import { useServices } from '@/hooks/session/useServices';
 import { useSession } from '@/hooks/session/useSession';
-import { pickPhotos } from '@/services/library/pickPhotos';
+import { pickLibraryMedia, type PickedFile } from '@/services/library/pickPhotos';
 import type { DraftDetails } from '@/stores/compose/DraftStore';
 import { showErrorToast } from '@/stores/toastStore';
 import {
@@ -17,6 +18,10 @@ import {
 
 export function useDraftItems(): LocalMedia[] {
   return useStore(useSession().draftStore.state, (state) => state.items);
+}
+
+export function useRefusedFiles(): RefusedFile[] {
+  return useStore(useSession().draftStore.state, (state) => state.refusedFiles);
 }
 
 export function useDraftDetails(): DraftDetails {
@@ -34,6 +39,7 @@ interface DraftActions {
   updateItemTexts: (itemId: string, texts: ItemTexts) => void;
   removeItem: (item: LocalMedia) => void;
   discardDraft: () => void;
+  dismissRefusedFiles: () => void;
 }
 
 export function useDraftActions(): DraftActions {
@@ -42,18 +48,23 @@ export function useDraftActions(): DraftActions {
     updateDetails: (change) => void draftStore.updateDetails(change).catch(showErrorToast),
     updateItemTexts: (itemId, texts) => void draftStore.updateItemTexts(itemId, texts).catch(showErrorToast),
     removeItem: (item) => void draftStore.removeItem(item).catch(showErrorToast),
+    dismissRefusedFiles: () => draftStore.state.setState({ refusedFiles: [] }),
     discardDraft: () => void draftStore.discardDraft().catch(showErrorToast),
   };
 }
 
-/** Opens the library picker and adds the selection. The data is the files that cannot be posted. */
-export function useAddDraftFilesMutation(): UseMutationResult<RefusedFile[], Error, void> {
+/** Opens a picker and adds the selection. The data is the number of files that were picked. */
+export function useAddDraftFilesMutation(
+  pickFiles: () => Promise<PickedFile[]> = pickLibraryMedia,
+): UseMutationResult<number, Error, void> {
   const { fileStore } = useServices();
   const { draftStore } = useSession();
   return useMutation({
     mutationFn: async () => {
       await checkFreeSpace(fileStore);
-      return draftStore.addFiles(await pickPhotos({ isMultiple: true }));
+      const files = await pickFiles();
+      await draftStore.addFiles(files);
+      return files.length;
     },
   });
 }
@@ -62,8 +73,9 @@ export function useAddDraftFilesMutation(): UseMutationResult<RefusedFile[], Err
 export function usePostDraftMutation(): UseMutationResult<void, Error, void> {
   const { draftStore } = useSession();
   const audience = useDraftAudience();
+  const watermark = useDraftWatermark();
   return useMutation({
-    mutationFn: () => draftStore.postDraft(audience),
+    mutationFn: () => draftStore.postDraft(audience, watermark.isOn ? watermark.text : null),
     onSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
     onError: (error) => showErrorToast(error),
   });

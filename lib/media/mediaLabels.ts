@@ -1,7 +1,8 @@
+import { MEDIA_KIND_TITLES } from './mediaKindLabels';
 import type { MediaView } from '@/domain/media/mediaViews';
 
 /** What a screen reader says for an item. */
-export function getMediaLabel({ caption, altText }: MediaView): string {
+export function getMediaLabel({ kind, caption, altText }: MediaView): string {
   const description = altText || caption;
-  return description ? `Photo: ${description}` : 'Photo';
+  return description ? `${MEDIA_KIND_TITLES[kind]}: ${description}` : MEDIA_KIND_TITLES[kind];
 }

@@ -3,6 +3,8 @@ import { deviceFileUploader } from './deviceFileUploader';
 import { deviceLocationService } from './deviceLocationService';
 import { deviceMediaSaver } from './deviceMediaSaver';
 import { deviceNetworkMonitor } from './deviceNetworkMonitor';
+import { deviceVideoPosterReader } from './deviceVideoPosterReader';
+import { deviceVideoRecorder } from './deviceVideoRecorder';
 import type { DeviceServices } from '@/services/interfaces/AppServices';
 
 export function createDeviceServices(): DeviceServices {
@@ -12,5 +14,7 @@ export function createDeviceServices(): DeviceServices {
     locationService: deviceLocationService,
     mediaSaver: deviceMediaSaver,
     networkMonitor: deviceNetworkMonitor,
+    videoPosterReader: deviceVideoPosterReader,
+    videoRecorder: deviceVideoRecorder,
   };
 }

@@ -5,6 +5,8 @@ import type { LocalFileStore } from './LocalFileStore';
 import type { LocationService } from './LocationService';
 import type { MediaSaver } from './MediaSaver';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { VideoPosterReader } from './VideoPosterReader';
+import type { VideoRecorder } from './VideoRecorder';
 
 export interface BackendServices {
   auth: Auth;
@@ -18,6 +20,8 @@ export interface DeviceServices {
   locationService: LocationService;
   mediaSaver: MediaSaver;
   networkMonitor: NetworkMonitor;
+  videoPosterReader: VideoPosterReader;
+  videoRecorder: VideoRecorder;
 }
 
 /** Everything that an entry point hands to the app. */

@@ -43,3 +43,7 @@ export async function pickPhotos({ isMultiple, shouldIncludeVideos }: PickOption
     height,
   }));
 }
+
+export function pickLibraryMedia(): Promise<PickedFile[]> {
+  return pickPhotos({ isMultiple: true, shouldIncludeVideos: true });
+}

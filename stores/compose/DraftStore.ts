@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
+import type { EditOperation } from '@/domain/editor/editOperations';
 import { postDetailsSchema } from '@/domain/media/mediaSchemas';
 import { mediaAudienceSchema, type MediaAudience } from '@/domain/visibility/audience';
 import { UserFacingError } from '@/services/api/apiErrors';
@@ -9,6 +10,8 @@ import type { PickedFile } from '@/services/library/pickPhotos';
 import { RecordStorage } from '@/services/storage/RecordStorage';
 import type { UploadStore } from '@/stores/uploads/UploadStore';
 import {
+  deleteLocalMedia,
+  importFile,
   importFiles,
   localMediaSchema,
   type ItemTexts,
@@ -27,16 +30,20 @@ const draftDetailsSchema = z.object({
   albumId: z.string().nullable().default(null),
   /** Null means the account's default. */
   audience: mediaAudienceSchema.nullable().default(null),
+  /** Null means the account's default. */
+  isWatermarked: z.boolean().nullable().default(null),
 });
 export type DraftDetails = z.infer<typeof draftDetailsSchema>;
 
 export interface DraftState {
   details: DraftDetails;
   items: LocalMedia[];
+  /** The files of the latest selection that cannot be posted. They are not stored. */
+  refusedFiles: RefusedFile[];
 }
 
 function createEmptyDraft(): DraftState {
-  return { details: draftDetailsSchema.parse({}), items: [] };
+  return { details: draftDetailsSchema.parse({}), items: [], refusedFiles: [] };
 }
 
 function checkItemTexts({ caption, altText }: ItemTexts, index: number): void {
@@ -81,37 +88,57 @@ export class DraftStore {
     await this.detailsStorage.writeRecords([details]);
   }
 
-  /** Appends the files, and returns those that cannot be posted. */
-  async addFiles(files: PickedFile[]): Promise<RefusedFile[]> {
+  /** Appends the files that can be posted, and returns their items. */
+  async addFiles(files: PickedFile[]): Promise<LocalMedia[]> {
     const nextSelectionIndex = (this.state.getState().items.at(-1)?.selectionIndex ?? -1) + 1;
     const { imported, refused } = await importFiles(this.fileStore, files, nextSelectionIndex);
-    this.state.setState(({ items }) => ({ items: [...items, ...imported] }));
+    this.state.setState(({ items }) => ({ items: [...items, ...imported], refusedFiles: refused }));
     await this.itemStorage.writeRecords(imported);
-    return refused;
+    return imported;
   }
 
-  async updateItemTexts(itemId: string, texts: ItemTexts): Promise<void> {
-    const items = this.state
-      .getState()
-      .items.map((item) => (item.id === itemId ? { ...item, ...texts } : item));
+  /** Stores the editor's export beside the original. Null reverts the item to its original. */
+  async setItemEdit(
+    item: LocalMedia,
+    result: { file: PickedFile; operations: EditOperation[] } | null,
+  ): Promise<void> {
+    let edit: LocalMedia['edit'] = null;
+    if (result) {
+      const { fileName, byteCount, width, height } = await importFile(
+        this.fileStore,
+        result.file,
+        item.selectionIndex,
+      );
+      edit = { fileName, byteCount, width, height, operations: result.operations };
+    }
+    await this.replaceItem(item.id, { edit });
+    if (item.edit) await this.fileStore.deleteFile(item.edit.fileName);
+  }
+
+  private async replaceItem(id: string, change: Partial<LocalMedia>): Promise<void> {
+    const items = this.state.getState().items.map((item) => (item.id === id ? { ...item, ...change } : item));
     this.state.setState({ items });
-    await this.itemStorage.writeRecords(items.filter(({ id }) => id === itemId));
+    await this.itemStorage.writeRecords(items.filter((item) => item.id === id));
+  }
+
+  updateItemTexts(itemId: string, texts: ItemTexts): Promise<void> {
+    return this.replaceItem(itemId, texts);
   }
 
   async removeItem(item: LocalMedia): Promise<void> {
     this.state.setState(({ items }) => ({ items: items.filter(({ id }) => id !== item.id) }));
     await this.itemStorage.deleteRecords([item.id]);
-    await this.fileStore.deleteFile(item.fileName);
+    await deleteLocalMedia(this.fileStore, item);
   }
 
   async discardDraft(): Promise<void> {
     const { items } = this.state.getState();
     await this.clearRecords();
-    for (const { fileName } of items) await this.fileStore.deleteFile(fileName);
+    for (const item of items) await deleteLocalMedia(this.fileStore, item);
   }
 
   /** Hands the draft and its files to the upload queue. If that fails, the draft is unchanged. */
-  async postDraft(defaultAudience: MediaAudience): Promise<void> {
+  async postDraft(defaultAudience: MediaAudience, watermarkText: string | null = null): Promise<void> {
     const { details, items } = this.state.getState();
     const result = postDetailsSchema.safeParse({
       ...details,
@@ -122,7 +149,7 @@ export class DraftStore {
       throw new UserFacingError(result.error.message, result.error.issues[0]?.message ?? '');
     items.forEach(checkItemTexts);
     await this.uploadStore.addPost(
-      { id: randomUUID(), purpose: 'post', details: result.data, createdAtMs: Date.now() },
+      { id: randomUUID(), purpose: 'post', details: result.data, watermarkText, createdAtMs: Date.now() },
       items,
     );
     await this.clearRecords();

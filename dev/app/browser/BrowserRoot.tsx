@@ -5,6 +5,8 @@ import { browserFileUploader } from './browserFileUploader';
 import { browserLocationService } from './browserLocationService';
 import { browserMediaSaver } from './browserMediaSaver';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
+import { browserVideoPosterReader } from './browserVideoPosterReader';
+import { browserVideoRecorder } from './browserVideoRecorder';
 import { App } from '@/app/App';
 import { getDevAddresses } from '@/dev/addresses';
 import { connectToEmulators } from '@/dev/app/connectToEmulators';
@@ -19,6 +21,8 @@ async function createBrowserServices(): Promise<AppServices> {
     locationService: browserLocationService,
     mediaSaver: browserMediaSaver,
     networkMonitor: browserNetworkMonitor,
+    videoPosterReader: browserVideoPosterReader,
+    videoRecorder: browserVideoRecorder,
   };
 }
 

@@ -1,0 +1,38 @@
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useSession } from '@/hooks/session/useSession';
+import type { ApiClient } from '@/services/api/createApiClient';
+import { showErrorToast, showToast } from '@/stores/toastStore';
+
+const POLL_INTERVAL_MS = 2000;
+
+export interface RenditionChange {
+  sendRequest: (api: ApiClient['renditions']) => Promise<void>;
+  successMessage: string;
+}
+
+/** Changes how one of the member's posted items is shown, then refetches whatever shows it. */
+export function useRenditionMutation(): UseMutationResult<void, Error, RenditionChange> {
+  const { api, trpc, queryClient } = useSession();
+  const mutation: UseMutationResult<void, Error, RenditionChange> = useMutation({
+    mutationFn: ({ sendRequest }) => sendRequest(api.renditions),
+    onSuccess: (_, { successMessage }) => {
+      showToast({ message: successMessage });
+      return queryClient.invalidateQueries(trpc.media.pathFilter());
+    },
+    onError: (error, change) => showErrorToast(error, () => mutation.mutate(change)),
+  });
+  return mutation;
+}
+
+/** Polls an item whose renditions are being replaced, and refetches the lists once they are. */
+export function useRenderCompletion(mediaId: string): void {
+  const { trpc, queryClient } = useSession();
+  const { data, isFetchedAfterMount } = useQuery(
+    trpc.media.getMedia.queryOptions({ mediaId }, { refetchInterval: POLL_INTERVAL_MS }),
+  );
+  const isFinished = isFetchedAfterMount && data?.media.ownerDetails?.renderState !== 'updating';
+  useEffect(() => {
+    if (isFinished) void queryClient.invalidateQueries(trpc.media.pathFilter());
+  }, [isFinished, queryClient, trpc]);
+}

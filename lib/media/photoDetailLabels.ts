@@ -1,0 +1,32 @@
+import { format, parseISO } from 'date-fns';
+import type { PhotoDetails } from '@/domain/media/photoDetails';
+
+/** Cameras show longer exposures as decimals. */
+const MAX_FRACTIONAL_EXPOSURE_SEC = 0.25;
+
+function formatDecimal(value: number): string {
+  return String(Number(value.toFixed(1)));
+}
+
+function formatExposureTime(timeSec: number): string {
+  return timeSec <= MAX_FRACTIONAL_EXPOSURE_SEC
+    ? `1/${Math.round(1 / timeSec)}`
+    : `${formatDecimal(timeSec)} s`;
+}
+
+/** ["FUJIFILM X-T5", "XF23mmF2", "23 mm", "f/5.6", "1/60", "ISO 400"], without the values that are missing. */
+export function listPhotoDetailLabels(details: PhotoDetails): string[] {
+  const { camera, lens, focalLengthMm, fNumber, exposureTimeSec, iso } = details;
+  return [
+    camera,
+    lens,
+    focalLengthMm && `${formatDecimal(focalLengthMm)} mm`,
+    fNumber && `f/${formatDecimal(fNumber)}`,
+    exposureTimeSec && formatExposureTime(exposureTimeSec),
+    iso && `ISO ${iso}`,
+  ].filter((label) => typeof label === 'string');
+}
+
+export function formatCaptureTime(capturedAt: string): string {
+  return format(parseISO(capturedAt), 'd MMM yyyy, HH:mm');
+}

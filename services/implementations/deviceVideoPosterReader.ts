@@ -1,0 +1,20 @@
+import { createVideoPlayer } from 'expo-video';
+import type { VideoPosterReader } from '@/services/interfaces/VideoPosterReader';
+
+const POSTER_SIZE = 480;
+
+export const deviceVideoPosterReader: VideoPosterReader = {
+  async readPoster(uri) {
+    const player = createVideoPlayer(null);
+    try {
+      await player.replaceAsync(uri);
+      const [poster] = await player.generateThumbnailsAsync([0], {
+        maxWidth: POSTER_SIZE,
+        maxHeight: POSTER_SIZE,
+      });
+      return poster;
+    } finally {
+      player.release();
+    }
+  },
+};
