@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { ConnectionError } from '@/services/api/apiErrors';
 
 interface ConnectivityState {
   isNetworkConnected: boolean;
@@ -18,4 +19,10 @@ export function setNetworkConnected(isNetworkConnected: boolean): void {
 export function setServerReachable(isServerReachable: boolean): void {
   if (useConnectivityStore.getState().isServerReachable !== isServerReachable)
     useConnectivityStore.setState({ isServerReachable });
+}
+
+/** Call before a Firestore write, which would otherwise wait silently for the network. */
+export function requireConnection(): void {
+  if (!useConnectivityStore.getState().isNetworkConnected)
+    throw new ConnectionError('isNetworkConnected is false');
 }

@@ -35,7 +35,7 @@ test('becoming a fan fills the timeline with earlier posts', async ({ page, back
   await signIn(page, await createMember(backend));
 
   await openTab(page, 'Search');
-  await getField(page, 'Name or handle').fill(`@${owner.handle.toUpperCase()}`);
+  await getField(page, 'Name, handle or keyword').fill(`@${owner.handle.toUpperCase()}`);
   await getButton(page, `Become a fan of ${owner.handle}`).click();
   await openTab(page, 'Timeline');
 

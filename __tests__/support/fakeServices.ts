@@ -51,6 +51,7 @@ export function createFakeServices(overrides = {}) {
     locationService: { getCurrentCity: jest.fn(async () => ({ status: 'granted', cityName: 'Lisbon' })) },
     mediaSaver: { saveToLibrary: jest.fn(async () => 'saved') },
     videoPosterReader: { readPoster: async (uri) => ({ uri }) },
+    pushService: { register: jest.fn(async () => null), getToken: async () => null },
     ...overrides,
   };
 }

@@ -36,6 +36,7 @@ export function createMediaView(id, overrides = {}) {
     id,
     postId: 'post-1',
     ownerId: ACCOUNT_ID,
+    purpose: 'post',
     kind: 'photo',
     width: 4000,
     height: 3000,

@@ -4,6 +4,7 @@ import { AlbumHeader } from '@/components/albums/AlbumHeader';
 import { AlbumMenu } from '@/components/albums/AlbumMenu';
 import { JournalList } from '@/components/journal/JournalList';
 import { JournalSkeleton } from '@/components/journal/JournalSkeleton';
+import { RepostStrip } from '@/components/shares/RepostStrip';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
@@ -27,7 +28,12 @@ export function AlbumScreen({ route }: MemberScreenProps<'Album'>): ReactElement
             owner={owner}
             albumId={albumId}
             viewAs={viewAs}
-            header={<AlbumHeader album={album} />}
+            header={
+              <>
+                <AlbumHeader album={album} />
+                <RepostStrip albumId={albumId} viewAs={viewAs} isOwner={Boolean(album.audience)} />
+              </>
+            }
             onRefresh={albumQuery.refetch}
           />
         )}

@@ -11,12 +11,20 @@ import { CirclesScreen } from '@/app/circles/CirclesScreen';
 import { CaptureScreen } from '@/app/create/CaptureScreen';
 import { ComposeScreen } from '@/app/create/ComposeScreen';
 import { EditorScreen } from '@/app/create/EditorScreen';
+import { CommentsScreen } from '@/app/engagement/CommentsScreen';
+import { LikersScreen } from '@/app/engagement/LikersScreen';
 import { FollowsScreen } from '@/app/follows/FollowsScreen';
 import { EditMediaScreen } from '@/app/mediaEdits/EditMediaScreen';
 import { RecentlyDeletedScreen } from '@/app/mediaEdits/RecentlyDeletedScreen';
+import { ConversationScreen } from '@/app/messages/ConversationScreen';
+import { InboxScreen } from '@/app/messages/InboxScreen';
+import { ActivityScreen } from '@/app/notifications/ActivityScreen';
 import { EditProfileScreen } from '@/app/profile/EditProfileScreen';
 import { ProfileScreen } from '@/app/profile/ProfileScreen';
 import { ViewAsScreen } from '@/app/profile/ViewAsScreen';
+import { ReportScreen } from '@/app/reports/ReportScreen';
+import { ContactPrivacyScreen } from '@/app/settings/ContactPrivacyScreen';
+import { NotificationSettingsScreen } from '@/app/settings/NotificationSettingsScreen';
 import { UploadsScreen } from '@/app/uploads/UploadsScreen';
 import { MediaScreen } from '@/app/viewer/MediaScreen';
 import { ViewerScreen } from '@/app/viewer/ViewerScreen';
@@ -38,18 +46,27 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="Follows" component={FollowsScreen} />
       <Stack.Screen name="BlockedAccounts" component={BlockedAccountsScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="EditMedia" component={EditMediaScreen} />
+      <Stack.Screen name="Comments" component={CommentsScreen} getId={({ params }) => params.mediaId} />
+      <Stack.Screen name="Likers" component={LikersScreen} />
+      <Stack.Screen name="Activity" component={ActivityScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen
-        name="EditMedia"
-        component={EditMediaScreen}
-        options={{ presentation: 'fullScreenModal' }}
+        name="Conversation"
+        component={ConversationScreen}
+        getId={({ params }) => params.accountId}
       />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="ContactPrivacy" component={ContactPrivacyScreen} />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
         <Stack.Screen name="Capture" component={CaptureScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Compose" component={ComposeScreen} />
       </Stack.Group>
-      <Stack.Group screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}>
+      {/* Not modal: iOS would present every screen that the viewer opens as a modal too. */}
+      <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
         <Stack.Screen name="Viewer" component={ViewerScreen} />
         <Stack.Screen name="Media" component={MediaScreen} />
       </Stack.Group>

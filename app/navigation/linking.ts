@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { getLinkingURL } from 'expo-linking';
 import type { MemberRoutes } from './routes';
-import { LINK_PREFIX } from '@/lib/links/appLinks';
+import { LINK_PREFIX } from '@/domain/links/appLinks';
 
 export const LINKING: LinkingOptions<MemberRoutes> = {
   prefixes: [LINK_PREFIX],
@@ -14,6 +14,11 @@ export const LINKING: LinkingOptions<MemberRoutes> = {
       Profile: 'journal/:handle',
       Media: 'media/:mediaId',
       Album: 'albums/:albumId',
+      Comments: 'comments/:mediaId',
+      Follows: 'fans/:listName?',
+      Activity: 'activity',
+      Inbox: 'messages',
+      Conversation: 'messages/:accountId',
       Compose: 'compose',
       Uploads: 'uploads',
     },

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
 import type { AlbumView } from '@/domain/albums/albumViews';
 import type { MediaView } from '@/domain/media/mediaViews';
+import type { ReportTarget } from '@/domain/reports/reports';
 import type { PreviewViewer } from '@/domain/visibility/previewViewer';
 import type { FollowListName } from '@/hooks/follows/useFollowLists';
 import type { MediaFilter } from '@/hooks/media/useMediaQueries';
@@ -44,6 +45,15 @@ export type MemberRoutes = {
   /** `previewMedia` is shown until the list has loaded. */
   Viewer: { owner: AccountSummary; filter: MediaFilter; mediaId: string; previewMedia?: MediaView[] };
   Media: { mediaId: string };
+  Comments: { mediaId: string };
+  Likers: { mediaId: string };
+  /** `account` made the reported content. */
+  Report: { target: ReportTarget; account: AccountSummary };
+  Activity: undefined;
+  Inbox: undefined;
+  Conversation: { accountId: string };
+  NotificationSettings: undefined;
+  ContactPrivacy: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<AuthRoutes, Name>;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { TimelineActions } from '@/components/timeline/TimelineActions';
 import { TimelineCard } from '@/components/timeline/TimelineCard';
 import { TimelineSkeleton } from '@/components/timeline/TimelineSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,7 +16,7 @@ export function TimelineScreen(): ReactElement {
   const timelineQuery = useTimelineQuery();
   return (
     <Screen isTab>
-      <TopBar hasDivider title={<Wordmark />} />
+      <TopBar hasDivider title={<Wordmark />} actions={<TimelineActions />} />
       <UploadBanner />
       <PagedList
         pagedQuery={timelineQuery}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
+import { ChipField } from '@/components/ui/ChipField';
 import { ACCOUNT_TYPES, type AccountType } from '@/domain/accounts/accountSchemas';
 import { ACCOUNT_TYPE_LABELS } from '@/lib/accounts/accountLabels';
-import { SPACING } from '@/lib/theme/metrics';
+
+export const ACCOUNT_TYPE_OPTIONS = ACCOUNT_TYPES.map((value) => ({
+  value,
+  label: ACCOUNT_TYPE_LABELS[value],
+}));
 
 interface AccountTypeFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -18,22 +20,11 @@ export function AccountTypeField<Values extends FieldValues>({
 }: AccountTypeFieldProps<Values>): ReactElement {
   const { value, onChange } = useController({ control, name }).field;
   return (
-    <View style={styles.field}>
-      <Text variant="callout" weight="semibold" aria-hidden>
-        Account type
-      </Text>
-      <ChipGroup radioLabel="Account type">
-        {ACCOUNT_TYPES.map((accountType) => (
-          <Chip
-            key={accountType}
-            label={ACCOUNT_TYPE_LABELS[accountType]}
-            isSelected={value === accountType}
-            onPress={() => onChange(accountType)}
-          />
-        ))}
-      </ChipGroup>
-    </View>
+    <ChipField<AccountType>
+      label="Account type"
+      options={ACCOUNT_TYPE_OPTIONS}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: SPACING.sm } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
+import { getJournalLink } from '@/domain/links/appLinks';
 import { copyLink } from '@/hooks/links/copyLink';
-import { getJournalLink } from '@/lib/links/appLinks';
 
 export function CopyProfileLinkButton({ handle }: { handle: string }): ReactElement {
   return (

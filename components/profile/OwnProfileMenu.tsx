@@ -16,6 +16,11 @@ export function OwnProfileMenu(): ReactElement {
 
   const actions: SheetAction[] = [
     { label: 'Fans and requests', icon: 'people-outline', onPress: () => navigation.navigate('Follows') },
+    {
+      label: 'Search and messages',
+      icon: 'shield-outline',
+      onPress: () => navigation.navigate('ContactPrivacy'),
+    },
     { label: 'Blocked accounts', icon: 'ban-outline', onPress: () => navigation.navigate('BlockedAccounts') },
     {
       label: 'Recently deleted',

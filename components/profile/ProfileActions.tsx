@@ -15,7 +15,20 @@ const OWNER_ACTIONS = [
 
 export function ProfileActions({ profile }: { profile: ProfileView }): ReactElement {
   const navigation = useNavigation();
-  if (useSession().accountId !== profile.id) return <FollowButton profile={profile} style={styles.action} />;
+  if (useSession().accountId !== profile.id) {
+    return (
+      <>
+        <FollowButton profile={profile} style={styles.action} />
+        <Button
+          label="Message"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('Conversation', { accountId: profile.id })}
+          style={styles.action}
+        />
+      </>
+    );
+  }
   return (
     <>
       {OWNER_ACTIONS.map(({ label, routeName }) => (

@@ -36,7 +36,7 @@ export function ProfileHeader({
         {displayName}
       </Text>
       <Text variant="footnote" color="textSecondary" isCentered onPress={onFollowersPress}>
-        {`${joinDetails(ACCOUNT_TYPE_LABELS[accountType], relationshipLabel)} · `}
+        {`${joinDetails(ACCOUNT_TYPE_LABELS[accountType], profile.city?.name, relationshipLabel)} · `}
         <Text variant="footnote" weight="semibold">
           {formatNumber(followerCount)}
         </Text>
@@ -45,6 +45,11 @@ export function ProfileHeader({
       {bio !== '' && (
         <Text variant="callout" isCentered>
           {bio}
+        </Text>
+      )}
+      {profile.keywords.length > 0 && (
+        <Text variant="footnote" color="textSecondary" isCentered numberOfLines={2}>
+          {profile.keywords.map((keyword) => `#${keyword}`).join(' ')}
         </Text>
       )}
       {website !== '' && (

@@ -1,38 +1,46 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AccountRow } from '@/components/accounts/AccountRow';
-import { FollowButton } from '@/components/follows/FollowButton';
+import { SearchResultCard } from './SearchResultCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ListSkeleton } from '@/components/ui/Skeleton';
-import { useAccountSearchQuery } from '@/hooks/search/useAccountSearchQuery';
-import { formatCount, joinDetails } from '@/lib/formatting/numbers';
+import { useAccountSearchQuery } from '@/hooks/search/useSearch';
+import { hasSearchFilters, type SearchOptions } from '@/lib/search/searchOptions';
 
-export function AccountResults({ text, onClear }: { text: string; onClear: () => void }): ReactElement {
-  const navigation = useNavigation();
-  const searchQuery = useAccountSearchQuery(text);
+interface AccountResultsProps {
+  text: string;
+  options: SearchOptions;
+  onClear: () => void;
+}
+
+export function AccountResults({ text, options, onClear }: AccountResultsProps): ReactElement {
+  const searchQuery = useAccountSearchQuery(text, options);
+  const isSuggesting = text === '' && !hasSearchFilters(options);
   return (
     <PagedList
+      // A new search starts at the top.
+      key={JSON.stringify([text, options])}
       pagedQuery={searchQuery}
       rows={searchQuery.items}
-      keyExtractor={(profile) => profile.id}
-      renderItem={({ item: profile }) => (
-        <AccountRow
-          account={profile}
-          detail={joinDetails(`@${profile.handle}`, formatCount(profile.followerCount, 'fan'))}
-          onPress={() => navigation.navigate('Profile', { handle: profile.handle })}
-        >
-          <FollowButton profile={profile} />
-        </AccountRow>
-      )}
+      keyExtractor={(result) => result.id}
+      renderItem={({ item }) => <SearchResultCard result={item} />}
+      header={isSuggesting ? <SectionHeading title="Accounts to discover" /> : undefined}
       loadingView={<ListSkeleton />}
       emptyView={
-        <EmptyState
-          icon="search-outline"
-          title="No accounts match"
-          message="Check the spelling, or try fewer words."
-          action={{ label: 'Clear filters', variant: 'secondary', onPress: onClear }}
-        />
+        isSuggesting ? (
+          <EmptyState
+            icon="people-outline"
+            title="You’re the first here"
+            message="Accounts appear here as members join."
+          />
+        ) : (
+          <EmptyState
+            icon="search-outline"
+            title="No accounts match"
+            message="Check the spelling, or try fewer filters."
+            action={{ label: 'Clear filters', onPress: onClear }}
+          />
+        )
       }
     />
   );

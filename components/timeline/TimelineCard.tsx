@@ -3,10 +3,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AccountRow } from '@/components/accounts/AccountRow';
 import { AudienceBadge } from '@/components/audience/AudienceBadge';
+import { EngagementBar } from '@/components/engagement/EngagementBar';
 import { MediaBadge } from '@/components/media/MediaBadge';
 import { MediaCaption } from '@/components/media/MediaCaption';
 import { MediaRow } from '@/components/media/MediaRow';
 import { MediaTile } from '@/components/media/MediaTile';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import type { TimelinePost } from '@/domain/media/mediaViews';
 import { formatTimeAgo } from '@/lib/formatting/dates';
 import { formatNumber, joinDetails } from '@/lib/formatting/numbers';
@@ -21,13 +24,24 @@ export const TimelineCard = memo(function TimelineCard({
 }): ReactElement | null {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  const { owner, previewMedia, mediaCount } = post;
+  const { owner, sharer, previewMedia, mediaCount, engagement } = post;
   const [leadMedia] = previewMedia;
   if (!leadMedia) return null;
   const remainingCount = mediaCount - previewMedia.length;
 
   return (
     <View testID="timeline-card" style={styles.card}>
+      {sharer && (
+        <View style={styles.sharer}>
+          <Icon name="paper-plane-outline" size="sm" color="textSecondary" />
+          <Text
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.sharerText}
+          >{`${sharer.displayName} shared this with you`}</Text>
+        </View>
+      )}
       <AccountRow
         account={owner}
         avatarShape="square"
@@ -50,12 +64,14 @@ export const TimelineCard = memo(function TimelineCard({
               media={media}
               {...size}
               onPress={() =>
-                navigation.navigate('Viewer', {
-                  owner,
-                  filter: { ownerId: owner.id, postId: post.id },
-                  mediaId: media.id,
-                  previewMedia,
-                })
+                sharer
+                  ? navigation.navigate('Media', { mediaId: media.id })
+                  : navigation.navigate('Viewer', {
+                      owner,
+                      filter: { ownerId: owner.id, postId: post.id },
+                      mediaId: media.id,
+                      previewMedia,
+                    })
               }
             >
               {remainingCount > 0 && media === previewMedia.at(-1) && (
@@ -65,6 +81,7 @@ export const TimelineCard = memo(function TimelineCard({
           )}
         />
       ))}
+      <EngagementBar media={leadMedia} owner={owner} engagement={engagement} />
       <View style={styles.footer}>
         <MediaCaption media={leadMedia} />
       </View>
@@ -74,5 +91,13 @@ export const TimelineCard = memo(function TimelineCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },
-  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  sharer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+  sharerText: { flex: 1 },
+  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -13,6 +13,8 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** Makes the chip a radio button. */
   isSelected?: boolean;
+  /** Looks selected without being a radio button. */
+  isHighlighted?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -22,10 +24,11 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected,
+  isHighlighted = isSelected,
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const color = isSelected ? 'background' : 'text';
+  const color = isHighlighted ? 'background' : 'text';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -33,13 +36,13 @@ export function Chip({
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
       hitSlop={(SIZES.touchTarget - SIZES.compactControl) / 2}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, isHighlighted && styles.selectedChip]}
     >
       {icon && <Icon name={icon} size="sm" color={color} />}
       <Text variant="footnote" weight="medium" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size="sm" color={isSelected ? color : 'textSecondary'} />}
+      {trailingIcon && <Icon name={trailingIcon} size="sm" color={isHighlighted ? color : 'textSecondary'} />}
     </Touchable>
   );
 }

@@ -9,11 +9,14 @@ import { SPACING } from '@/lib/theme/metrics';
 /** Renders nothing while online. */
 export function OfflineBanner({
   detail = 'Showing what’s saved on this phone',
+  isStale,
 }: {
   detail?: string;
+  /** Shows the banner also while online, for a listener that is slow or has failed. */
+  isStale?: boolean;
 }): ReactElement | null {
   const styles = useStyles();
-  if (!useIsOffline()) return null;
+  if (!useIsOffline() && !isStale) return null;
   return (
     <View role="status" style={styles.banner}>
       <Icon name="cloud-offline-outline" size="sm" color="textOnMedia" />

@@ -43,15 +43,20 @@ interface OptionRowProps extends RowContentProps {
   onPress: () => void;
   /** Defaults to a chevron. */
   accessory?: ReactNode;
+  /** Makes the row a radio button. */
+  isChecked?: boolean;
 }
 
 export function OptionRow({
   onPress,
+  isChecked,
   accessory = <Icon name="chevron-forward" color="textSecondary" />,
   ...content
 }: OptionRowProps): ReactElement {
   return (
     <Touchable
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
       aria-label={[content.label, content.value].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={useStyles().row}

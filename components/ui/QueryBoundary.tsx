@@ -10,6 +10,26 @@ export type QueryState<Data> = Pick<
   refetch: () => unknown;
 };
 
+export function UnavailableState(): ReactElement {
+  return (
+    <EmptyState
+      icon="eye-off-outline"
+      title="No longer available"
+      message="It may have been removed, or it isn’t shared with you."
+    />
+  );
+}
+
+export function OfflineState(): ReactElement {
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="You’re offline"
+      message="This will load when you reconnect."
+    />
+  );
+}
+
 /** What stands in for a query's content while it has no data: loading, offline, unavailable or an error. */
 export function QueryFallback({
   query,
@@ -19,22 +39,10 @@ export function QueryFallback({
   loadingView: ReactNode;
 }): ReactNode {
   if (isUnavailableError(query.error)) {
-    return (
-      <EmptyState
-        icon="eye-off-outline"
-        title="No longer available"
-        message="It may have been removed, or it isn’t shared with you."
-      />
-    );
+    return <UnavailableState />;
   }
   if (query.isPaused || isConnectionError(query.failureReason)) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title="You’re offline"
-        message="This will load when you reconnect."
-      />
-    );
+    return <OfflineState />;
   }
   if (query.error && !query.isFetching) {
     const action = { label: 'Retry', onPress: () => void query.refetch() };

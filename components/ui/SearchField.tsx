@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { PlainTextInput } from './TextField';
+import { MAX_SEARCH_LENGTH } from '@/domain/limits';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { RADII, SIZES, SPACING } from '@/lib/theme/metrics';
-
-const MAX_SEARCH_LENGTH = 200;
 
 interface SearchFieldProps {
   /** Also the placeholder. */

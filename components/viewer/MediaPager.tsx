@@ -73,7 +73,7 @@ export function MediaPager({
   const firstMountedIndex = Math.max(index - 1, 0);
   return (
     <View style={styles.pager} onAccessibilityEscape={onClose}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
+      <View style={[StyleSheet.absoluteFill, styles.backdrop]} />
       <GestureDetector gesture={gesture}>
         <View
           accessible

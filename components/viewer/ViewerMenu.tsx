@@ -4,12 +4,12 @@ import { useRenditionActions } from './useRenditionActions';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { DELETED_MEDIA_RETENTION_DAYS } from '@/domain/limits';
+import { getMediaLink } from '@/domain/links/appLinks';
 import type { MediaView } from '@/domain/media/mediaViews';
 import { copyLink } from '@/hooks/links/copyLink';
 import { useSaveOriginalMutation } from '@/hooks/media/useMediaMutations';
 import { useSelectionMutation } from '@/hooks/mediaEdits/useMediaEdits';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
-import { getMediaLink } from '@/lib/links/appLinks';
 import { getMediaNoun } from '@/lib/media/mediaKindLabels';
 
 export function ViewerMenu({ media }: { media: MediaView }): ReactElement {
@@ -23,7 +23,7 @@ export function ViewerMenu({ media }: { media: MediaView }): ReactElement {
   const actions: SheetAction[] = [
     { label: 'Copy link', icon: 'link-outline', onPress: () => copyLink(getMediaLink(mediaId)) },
   ];
-  if (ownerDetails) {
+  if (ownerDetails && media.purpose === 'post') {
     const saveAction: SheetAction = {
       label: 'Save original',
       icon: 'download-outline',

@@ -9,6 +9,7 @@ import { RenderStateNotice } from './RenderStateNotice';
 import { ViewerMenu } from './ViewerMenu';
 import { AccountRow } from '@/components/accounts/AccountRow';
 import { AudienceBadge } from '@/components/audience/AudienceBadge';
+import { ViewerEngagementBar } from '@/components/engagement/ViewerEngagementBar';
 import { MediaCaption } from '@/components/media/MediaCaption';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -56,7 +57,7 @@ export function ViewerOverlay({
       <LinearGradient
         colors={[transparent, mediaOverlay, mediaBackground]}
         locations={[0, 0.3, 1]}
-        style={[styles.details, { paddingBottom: insets.bottom + SPACING.lg }]}
+        style={[styles.details, { paddingBottom: insets.bottom + SPACING.xs }]}
       >
         <RenderStateNotice media={media} />
         {playback && <PlaybackControls key={media.id} {...playback} />}
@@ -67,10 +68,7 @@ export function ViewerOverlay({
             isLocationPrivate ? `${media.locationName} (only you)` : media.locationName,
             formatTimeAgo(media.uploadedAtMs),
           )}
-          onPress={() => {
-            onClose();
-            navigation.navigate('Profile', { handle: owner.handle });
-          }}
+          onPress={() => navigation.navigate('Profile', { handle: owner.handle })}
         >
           <AudienceBadge privacy={media.privacy} />
         </AccountRow>
@@ -78,6 +76,7 @@ export function ViewerOverlay({
           <MediaCaption media={media} maxHeight={MAX_CAPTION_HEIGHT} />
         </View>
         <PhotoDetailsRow media={media} />
+        <ViewerEngagementBar media={media} owner={owner} />
       </LinearGradient>
     </>
   );

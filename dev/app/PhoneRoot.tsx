@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { connectToEmulators } from './connectToEmulators';
 import { App } from '@/app/App';
 import { getDevAddresses } from '@/dev/addresses';
+import { createFakePushService } from '@/dev/app/createFakePushService';
 import { createDeviceServices } from '@/services/implementations/createDeviceServices';
 import type { AppServices } from '@/services/interfaces/AppServices';
 
@@ -14,6 +15,7 @@ const addresses = getDevAddresses(host, Number(port));
 const services: AppServices = {
   ...connectToEmulators(addresses, getReactNativePersistence(AsyncStorage)),
   ...createDeviceServices(),
+  pushService: createFakePushService(addresses),
 };
 
 export default function PhoneRoot(): ReactElement {

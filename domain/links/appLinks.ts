@@ -1,6 +1,6 @@
 export const LINK_PREFIX = 'dayroll://';
 
-export const FOLLOW_REQUESTS_LINK = `${LINK_PREFIX}fans/requests`;
+export const FOLLOW_REQUESTS_LINK = `${LINK_PREFIX}fans/listRequests`;
 
 export function getJournalLink(handle: string): string {
   return `${LINK_PREFIX}journal/${handle}`;

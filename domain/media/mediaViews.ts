@@ -1,5 +1,5 @@
 import type { MediaFailureReason } from './mediaFailures';
-import type { MediaKind, MediaStatus } from './mediaSchemas';
+import type { MediaKind, MediaPurpose, MediaStatus } from './mediaSchemas';
 import type { PhotoDetails } from './photoDetails';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
 import type { AlbumReference } from '@/domain/albums/albumViews';
@@ -48,6 +48,7 @@ export interface OwnerMediaDetails {
 export interface MediaView {
   id: string;
   postId: string;
+  purpose: MediaPurpose;
   ownerId: string;
   kind: MediaKind;
   width: number;

@@ -66,7 +66,7 @@ function getRegion({ admin1Code, countryCode }: CityRecord): string {
 
 function describeLandmark(city: CityRecord): string {
   const [nearest] = largeCities
-    .filter(({ name }) => name !== city.name)
+    .filter(({ name, countryCode }) => countryCode === city.countryCode && name !== city.name)
     .map(({ name, latitude, longitude }) => ({
       name,
       distanceKm: distanceBetween([city.latitude, city.longitude], [latitude, longitude]),

@@ -1,11 +1,11 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import type { ProfileValues } from '@/domain/accounts/accountSchemas';
 import type { ProfileView } from '@/domain/accounts/accountViews';
 import { postDetailsSchema } from '@/domain/media/mediaSchemas';
 import { useServices } from '@/hooks/session/useServices';
 import { useSession } from '@/hooks/session/useSession';
 import { UserFacingError } from '@/services/api/apiErrors';
+import type { ApiInputs } from '@/services/api/createApiClient';
 import { pickPhotos } from '@/services/library/pickPhotos';
 import { showErrorToast } from '@/stores/toastStore';
 import { checkFreeSpace, importFiles } from '@/stores/uploads/localMedia';
@@ -14,7 +14,11 @@ export function useProfileQuery(handle: string): UseQueryResult<ProfileView, unk
   return useQuery(useSession().trpc.accounts.getProfile.queryOptions({ handle }));
 }
 
-export function useUpdateProfileMutation(): UseMutationResult<void, Error, ProfileValues> {
+export function useUpdateProfileMutation(): UseMutationResult<
+  void,
+  Error,
+  ApiInputs['accounts']['updateProfile']
+> {
   const { api, trpc, queryClient } = useSession();
   return useMutation({
     mutationFn: (values) => api.accounts.updateProfile.mutate(values),

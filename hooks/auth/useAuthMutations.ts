@@ -8,6 +8,7 @@ import {
   signOut,
 } from 'firebase/auth';
 import type { NewAccount, SignInValues, SignUpValues } from '@/domain/accounts/accountSchemas';
+import { useDisablePush } from '@/hooks/notifications/usePush';
 import { useServices } from '@/hooks/session/useServices';
 import { useSession } from '@/hooks/session/useSession';
 import { getDeviceTimeZone } from '@/lib/formatting/timeZones';
@@ -64,8 +65,10 @@ export function useResetPasswordMutation(): UseMutationResult<void, Error, strin
 
 export function useSignOutMutation(): UseMutationResult<void, Error, void> {
   const { auth } = useServices();
+  const disablePush = useDisablePush();
   return useMutation({
     mutationFn: async () => {
+      await disablePush();
       clearInitialURL();
       useOnboardingStore.setState(useOnboardingStore.getInitialState());
       await signOut(auth);

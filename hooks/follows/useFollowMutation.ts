@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { FollowStatus, ProfileView } from '@/domain/accounts/accountViews';
+import { useEnablePush } from '@/hooks/notifications/usePush';
 import { mapPageItems } from '@/hooks/queries/usePagedQuery';
 import { useSession } from '@/hooks/session/useSession';
 import type { AccountSession } from '@/stores/session/createAccountSession';
@@ -51,6 +52,7 @@ function setCachedFollow(
 export function useFollowMutation(): UseMutationResult<FollowStatus, Error, FollowChange> {
   const session = useSession();
   const { api, trpc, queryClient } = session;
+  const enablePush = useEnablePush();
   const mutation: UseMutationResult<FollowStatus, Error, FollowChange> = useMutation({
     // Quick taps reach the server in the order in which they were made.
     scope: { id: 'follows' },
@@ -68,6 +70,7 @@ export function useFollowMutation(): UseMutationResult<FollowStatus, Error, Foll
     },
     onSuccess: (status, { profile }) => {
       setCachedFollow(session, profile.id, status);
+      if (status !== 'none') enablePush();
       void queryClient.invalidateQueries(trpc.timeline.pathFilter());
       void queryClient.invalidateQueries(trpc.media.pathFilter());
       void queryClient.invalidateQueries(trpc.albums.pathFilter());

@@ -25,8 +25,10 @@ export function useAccountSession(accountId: string): AccountSession | null {
   useEffect(() => {
     if (!session) return;
     const stopQueue = session.uploadQueue.start();
+    const stopOutbox = session.messageOutbox.start();
     return () => {
       stopQueue();
+      stopOutbox();
       const isSignedOut = usePreferencesStore.getState().signedInAccountId !== session.accountId;
       if (isSignedOut) clearAccountCaches(session).catch(showErrorToast);
     };

@@ -13,6 +13,11 @@ export function formatTimeAgo(timeMs: number, now = new Date()): string {
   return format(timeMs, isSameYear(timeMs, now) ? 'd MMM' : 'd MMM yyyy');
 }
 
+/** "Today 09:12", "Thursday 18:40", "24 December 2026 08:05". */
+export function formatMessageTime(timeMs: number, now = new Date()): string {
+  return `${formatDayHeading(format(timeMs, 'yyyy-MM-dd'), format(now, 'yyyy-MM-dd')).title} ${format(timeMs, 'HH:mm')}`;
+}
+
 /** Both parameters are calendar dates (yyyy-MM-dd). */
 export function formatDayHeading(
   journalDate: string,

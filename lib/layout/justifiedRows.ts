@@ -29,7 +29,7 @@ function sumAspectRatios(items: Dimensions[]): number {
 }
 
 /** Fills `rowWidth` at the items' true aspect ratios, unless that would be higher than `maxHeight`. */
-function createRow<Item extends Dimensions>(
+export function createRow<Item extends Dimensions>(
   items: Item[],
   rowWidth: number,
   maxHeight = Infinity,

@@ -3,6 +3,7 @@ import { deviceFileUploader } from './deviceFileUploader';
 import { deviceLocationService } from './deviceLocationService';
 import { deviceMediaSaver } from './deviceMediaSaver';
 import { deviceNetworkMonitor } from './deviceNetworkMonitor';
+import { devicePushService } from './devicePushService';
 import { deviceVideoPosterReader } from './deviceVideoPosterReader';
 import { deviceVideoRecorder } from './deviceVideoRecorder';
 import type { DeviceServices } from '@/services/interfaces/AppServices';
@@ -14,6 +15,7 @@ export function createDeviceServices(): DeviceServices {
     locationService: deviceLocationService,
     mediaSaver: deviceMediaSaver,
     networkMonitor: deviceNetworkMonitor,
+    pushService: devicePushService,
     videoPosterReader: deviceVideoPosterReader,
     videoRecorder: deviceVideoRecorder,
   };

@@ -5,6 +5,7 @@ import type { LocalFileStore } from './LocalFileStore';
 import type { LocationService } from './LocationService';
 import type { MediaSaver } from './MediaSaver';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { PushService } from './PushService';
 import type { VideoPosterReader } from './VideoPosterReader';
 import type { VideoRecorder } from './VideoRecorder';
 
@@ -20,6 +21,7 @@ export interface DeviceServices {
   locationService: LocationService;
   mediaSaver: MediaSaver;
   networkMonitor: NetworkMonitor;
+  pushService: PushService;
   videoPosterReader: VideoPosterReader;
   videoRecorder: VideoRecorder;
 }

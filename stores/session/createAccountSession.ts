@@ -9,6 +9,7 @@ import { createQueryClient } from '@/services/queries/createQueryClient';
 import { createQueryPersistence, type QueryPersistence } from '@/services/queries/queryPersistence';
 import { DraftStore } from '@/stores/compose/DraftStore';
 import { setServerReachable } from '@/stores/connectivityStore';
+import { MessageOutbox } from '@/stores/messages/MessageOutbox';
 import { UploadQueue } from '@/stores/uploads/UploadQueue';
 import { UploadStore } from '@/stores/uploads/UploadStore';
 
@@ -24,6 +25,7 @@ export interface AccountSession {
   uploadStore: UploadStore;
   uploadQueue: UploadQueue;
   draftStore: DraftStore;
+  messageOutbox: MessageOutbox;
 }
 
 /** `accountId` is null for a signed-out caller. */
@@ -70,6 +72,7 @@ export async function createAccountSession(
       fileStore,
       onMediaChange: refreshOwnMedia,
     }),
+    messageOutbox: await MessageOutbox.load({ accountId, firestore: services.firestore, api, uploadStore }),
     draftStore: await DraftStore.load(accountId, fileStore, uploadStore),
   };
 }

@@ -10,6 +10,7 @@ import { browserVideoRecorder } from './browserVideoRecorder';
 import { App } from '@/app/App';
 import { getDevAddresses } from '@/dev/addresses';
 import { connectToEmulators } from '@/dev/app/connectToEmulators';
+import { createFakePushService } from '@/dev/app/createFakePushService';
 import type { AppServices } from '@/services/interfaces/AppServices';
 
 async function createBrowserServices(): Promise<AppServices> {
@@ -21,15 +22,16 @@ async function createBrowserServices(): Promise<AppServices> {
     locationService: browserLocationService,
     mediaSaver: browserMediaSaver,
     networkMonitor: browserNetworkMonitor,
+    pushService: createFakePushService(addresses),
     videoPosterReader: browserVideoPosterReader,
     videoRecorder: browserVideoRecorder,
   };
 }
 
-// A phone draws no focus outline or scroll bar, and has no text selection or image dragging under a finger.
+// A phone draws no focus outline or scroll bar, grows a multiline input, and drags no image under a finger.
 document.head.insertAdjacentHTML(
   'beforeend',
-  '<style>input,textarea,[tabindex="-1"]{outline:none} *{scrollbar-width:none} img{-webkit-user-drag:none;user-select:none}</style>',
+  '<style>input,textarea,[tabindex="-1"]{outline:none} textarea{field-sizing:content} *{scrollbar-width:none} img{-webkit-user-drag:none;user-select:none}</style>',
 );
 
 const servicesPromise = createBrowserServices();

@@ -8,4 +8,16 @@ export const browserLocationService: LocationService = {
     const [, cityName = ''] = /\/([^/]+)$/.exec(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? [];
     return { status: 'granted', cityName: cityName.replaceAll('_', ' ') };
   },
+
+  getCoordinates: () =>
+    new Promise((resolve, reject) =>
+      navigator.geolocation.getCurrentPosition(
+        ({ coords: { latitude, longitude } }) =>
+          resolve({ status: 'granted', coordinates: { latitude, longitude } }),
+        (error) =>
+          error.code === error.PERMISSION_DENIED
+            ? resolve({ status: 'refused' })
+            : reject(new Error(error.message)),
+      ),
+    ),
 };

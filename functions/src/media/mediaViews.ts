@@ -40,6 +40,7 @@ export async function createMediaView(
   return {
     id: media.id,
     postId: media.postId,
+    purpose: media.purpose,
     ownerId: media.ownerId,
     kind: media.kind,
     width: output.width,

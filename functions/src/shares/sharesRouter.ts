@@ -21,15 +21,20 @@ export const sharesRouter = createRouter({
    */
   checkRecipient: listedMediaProcedure
     .input(z.object({ accountId: idSchema }))
-    .query(async ({ ctx: { services, callerId, reader, media }, input }) => {
-      await reader.requireOwnerAccess(input.accountId);
-      if (media.ownerId === callerId)
-        return (await new AccessReader(services, input.accountId).canViewContent(media))
-          ? 'visible'
-          : 'hidden';
-      const { privacy } = getStricterAudience(media.audience, await reader.readAlbumAudience(media));
-      return privacy === 'public' || input.accountId === media.ownerId ? 'visible' : 'unknown';
-    }),
+    .query(
+      async ({
+        ctx: { services, callerId, reader, media },
+        input,
+      }): Promise<'visible' | 'hidden' | 'unknown'> => {
+        await reader.requireOwnerAccess(input.accountId);
+        if (media.ownerId === callerId)
+          return (await new AccessReader(services, input.accountId).canViewContent(media))
+            ? 'visible'
+            : 'hidden';
+        const { privacy } = getStricterAudience(media.audience, await reader.readAlbumAudience(media));
+        return privacy === 'public' || input.accountId === media.ownerId ? 'visible' : 'unknown';
+      },
+    ),
 
   shareToCircle: listedMediaProcedure
     .input(z.object({ circleId: idSchema }))

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import type { MemberScreenProps } from '@/app/navigation/routes';
+import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ListSkeleton } from '@/components/ui/Skeleton';
+import { useNotificationsQuery } from '@/hooks/notifications/useNotifications';
+
+export function ActivityScreen({ navigation }: MemberScreenProps<'Activity'>): ReactElement {
+  const notificationsQuery = useNotificationsQuery();
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Activity"
+        actions={
+          <IconButton
+            icon="options-outline"
+            label="Notification settings"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        }
+      />
+      <OfflineBanner />
+      <PagedList
+        pagedQuery={notificationsQuery}
+        rows={notificationsQuery.items}
+        keyExtractor={(notification) => notification.id}
+        renderItem={({ item }) => <NotificationRow notification={item} />}
+        loadingView={<ListSkeleton />}
+        emptyView={
+          <EmptyState
+            icon="notifications-outline"
+            title="Nothing new yet"
+            message="New fans, likes, comments and shares appear here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/accounts/Avatar';
+import { SignedImage } from '@/components/media/SignedImage';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { NOTIFICATION_TYPES, type NotificationView } from '@/domain/notifications/notifications';
+import { useOpenLink } from '@/hooks/notifications/usePush';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
+import { formatTimeAgo } from '@/lib/formatting/dates';
+import { RADII, SIZES, SPACING } from '@/lib/theme/metrics';
+
+export function NotificationRow({ notification }: { notification: NotificationView }): ReactElement {
+  const styles = useStyles();
+  const openLink = useOpenLink();
+  const { type, actor, detail, thumbnail, link, createdAtMs, isUnread } = notification;
+  return (
+    <Touchable onPress={() => openLink(link)} style={[styles.row, isUnread && styles.unreadRow]}>
+      <Avatar account={actor} size={SIZES.touchTarget} />
+      <View style={styles.texts}>
+        <Text variant="callout" numberOfLines={3}>
+          <Text variant="callout" weight="semibold">
+            {actor.displayName}
+          </Text>
+          {` ${NOTIFICATION_TYPES[type].text}${detail ? `: ${detail}` : ''}`}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {`${isUnread ? 'New · ' : ''}${formatTimeAgo(createdAtMs)}`}
+        </Text>
+      </View>
+      {thumbnail && <SignedImage file={thumbnail} contentFit="cover" style={styles.thumbnail} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  unreadRow: { backgroundColor: colors.accentSurface },
+  texts: { flex: 1 },
+  thumbnail: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surface,
+  },
+}));
