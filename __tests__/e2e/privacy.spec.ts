@@ -170,6 +170,9 @@ test('dragging an album changes the order that visitors see', async ({ page, bac
   await page.mouse.down();
   await expect(handle).toHaveAttribute('aria-selected', 'true');
   await page.mouse.move(x + 20, y + 130, { steps: 12 });
+  await expect
+    .poll(async () => (await getButton(page, 'Reorder Older').boundingBox()).y)
+    .toBeLessThan(y + 20);
   await page.mouse.up();
 
   await expect

@@ -96,8 +96,8 @@ describe('approving new fans', () => {
 });
 
 describe('blocks', () => {
-  const block = (blocker, blocked) => blocker.api.blocks.blockAccount({ accountId: blocked.id });
-  const unblock = (blocker, blocked) => blocker.api.blocks.unblockAccount({ accountId: blocked.id });
+  const blockAccount = (blocker, blocked) => blocker.api.blocks.blockAccount({ accountId: blocked.id });
+  const unblockAccount = (blocker, blocked) => blocker.api.blocks.unblockAccount({ accountId: blocked.id });
 
   test('removes follows and circle memberships in both directions', async () => {
     for (const [first, second] of [
@@ -108,7 +108,7 @@ describe('blocks', () => {
       await createCircle(first, [second]);
     }
 
-    await block(owner, viewer);
+    await blockAccount(owner, viewer);
 
     for (const { api } of [owner, viewer]) {
       expect((await api.accounts.getOwnAccount()).profile.followerCount).toBe(0);
@@ -117,17 +117,17 @@ describe('blocks', () => {
   });
 
   test('is listed for the blocker alone', async () => {
-    await block(owner, viewer);
+    await blockAccount(owner, viewer);
 
     expect(await listIds(owner.api.blocks.listBlockedAccounts({}))).toEqual([viewer.id]);
     expect(await listIds(viewer.api.blocks.listBlockedAccounts({}))).toEqual([]);
   });
 
   test('holds while the other account still blocks', async () => {
-    await block(owner, viewer);
-    await block(viewer, owner);
+    await blockAccount(owner, viewer);
+    await blockAccount(viewer, owner);
 
-    await unblock(viewer, owner);
+    await unblockAccount(viewer, owner);
 
     await expect(getOwnerProfile()).rejects.toMatchObject(NOT_FOUND);
   });
@@ -140,15 +140,15 @@ describe('blocks', () => {
       audience: INHERIT,
     });
 
-    await block(viewer, owner);
-    await unblock(viewer, owner);
+    await blockAccount(viewer, owner);
+    await unblockAccount(viewer, owner);
 
     expect(await listJournalIds(viewer, owner)).toEqual([]);
   });
 
   test('a late task leaves a grant made after unblocking', async () => {
-    await block(owner, viewer);
-    await unblock(owner, viewer);
+    await blockAccount(owner, viewer);
+    await unblockAccount(owner, viewer);
 
     const { mediaId } = await publishPost(owner, {
       audience: { privacy: 'individuals', accountIds: [viewer.id] },

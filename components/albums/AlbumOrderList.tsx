@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { AlbumCover } from './AlbumCover';
@@ -26,6 +26,7 @@ export function AlbumOrderList({
   onEndReached: () => void;
 }): ReactElement {
   const styles = useStyles();
+  const [isDragging, setIsDragging] = useState(false);
   const reorderMutation = useReorderAlbumsMutation();
   const saveMove = (fromIndex: number, toIndex: number): void =>
     reorderMutation.mutate({ albums: moveAlbum(albums, fromIndex, toIndex), previousAlbums: albums });
@@ -62,8 +63,16 @@ export function AlbumOrderList({
       data={albums}
       keyExtractor={(album) => album.id}
       renderItem={renderRow}
-      onDragBegin={() => void impactAsync(ImpactFeedbackStyle.Light)}
-      onDragEnd={({ from, to }) => saveMove(from, to)}
+      // A lifted row must claim the first movement, before the list's scroll gesture does.
+      activationDistance={isDragging ? 1 : 0}
+      onDragBegin={() => {
+        setIsDragging(true);
+        void impactAsync(ImpactFeedbackStyle.Light);
+      }}
+      onDragEnd={({ from, to }) => {
+        setIsDragging(false);
+        saveMove(from, to);
+      }}
       onEndReached={onEndReached}
       containerStyle={styles.list}
       ListHeaderComponent={

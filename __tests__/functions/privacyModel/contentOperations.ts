@@ -1,6 +1,6 @@
 import { canSeeMedia, LEVELS } from './model';
-import { backend, uploadPost } from '@/__tests__/support/testBackend';
 import { createJpegs } from '@/__tests__/support/images';
+import { backend, uploadPost } from '@/__tests__/support/testBackend';
 
 export function pickAudience({ model, random }, owner, levels = LEVELS) {
   const privacy = random.pickItem(levels);
@@ -55,7 +55,7 @@ async function deleteAlbum(context) {
 }
 
 /** Like a queued upload, it can name a deleted album or an audience looser than the album's. */
-async function upload(context) {
+async function uploadMedia(context) {
   const { model, random } = context;
   const owner = random.pickItem(model.authors);
   const album = random.getBoolean(75)
@@ -124,7 +124,7 @@ async function restoreMedia(context) {
 
 export const CONTENT_OPERATIONS = [
   { run: createAlbum, weight: 1, setupCount: 3 },
-  { run: upload, weight: 1, setupCount: 5 },
+  { run: uploadMedia, weight: 1, setupCount: 5 },
   { run: setAlbumAudience, weight: 4 },
   { run: setCover, weight: 2 },
   { run: deleteAlbum, weight: 1 },

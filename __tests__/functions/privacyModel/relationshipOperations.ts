@@ -36,7 +36,7 @@ function removeAllAccess(model, first, second) {
   }
 }
 
-async function follow(context) {
+async function followAccount(context) {
   const { model, random } = context;
   const pair = pickPair(context);
   const [followee, follower] = random.getBoolean(65) ? pair : pair.reverse();
@@ -78,7 +78,7 @@ async function approveRequest(context) {
   return [follower.handle, followee.handle];
 }
 
-async function block({ model, random }) {
+async function blockAccount({ model, random }) {
   const blocker = random.pickItem(model.members);
   const blocked = random.pickItem(model.members.filter((member) => member !== blocker));
   await blocker.api.blocks.blockAccount({ accountId: blocked.id });
@@ -87,7 +87,7 @@ async function block({ model, random }) {
   return [blocker.handle, blocked.handle];
 }
 
-async function unblock(context) {
+async function unblockAccount(context) {
   const [blocker, blocked] = pickStoredPair(context, context.model.blocks);
   if (!blocker) return null;
   await blocker.api.blocks.unblockAccount({ accountId: blocked.id });
@@ -129,11 +129,11 @@ async function deleteCircle({ model, random }) {
 export const RELATIONSHIP_OPERATIONS = [
   { run: createCircle, weight: 1, setupCount: 3 },
   { run: toggleCircleMember, weight: 3, setupCount: 5 },
-  { run: follow, weight: 4, setupCount: 7 },
+  { run: toggleApproval, weight: 1, setupCount: 1 },
+  { run: followAccount, weight: 4, setupCount: 12 },
   { run: unfollowOrRemoveFollower, weight: 2 },
-  { run: toggleApproval, weight: 1 },
-  { run: approveRequest, weight: 4 },
-  { run: block, weight: 2 },
-  { run: unblock, weight: 3 },
+  { run: approveRequest, weight: 4, setupCount: 1 },
+  { run: blockAccount, weight: 2 },
+  { run: unblockAccount, weight: 3 },
   { run: deleteCircle, weight: 1 },
 ];
