@@ -1,15 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { findChromiumPath } from './dev/findChromiumPath';
 import { getBasePort, getDevInstance, TEST_BASE_PORT } from './dev/instance';
 
 const { host, ports } = getDevInstance(getBasePort(TEST_BASE_PORT));
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
-    .map((name) => which.sync(name, { nothrow: true }))
-    .find(Boolean);
-if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 
 export default defineConfig({
   outputDir: `test-results/${ports.metro}`,
@@ -28,7 +21,10 @@ export default defineConfig({
     permissions: ['geolocation'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-quic', '--use-fake-device-for-media-stream'] },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: '__tests__/e2e' },

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 const BODY = Buffer.from('0123456789');
+
+/** S3's minimum for every part but the last. */
+const FIRST_PART = Buffer.alloc(5 * 1024 * 1024, 'a');
 
 function createKey(prefix = `media/${randomUUID()}/`) {
   return `${prefix}${randomUUID()}`;
@@ -17,6 +21,70 @@ export function describeObjectStoreContract(getStore) {
   async function readText(key) {
     return (await buffer(await getStore().readObject(key))).toString();
   }
+
+  async function startUpload() {
+    const key = createKey();
+    const uploadId = await getStore().createMultipartUpload(key);
+    async function putPart(partNumber, body, byteCount = body.length) {
+      const url = await getStore().createPartUrl(key, uploadId, { partNumber, byteCount }, new Date());
+      return (await fetch(url, { method: 'PUT', body })).status;
+    }
+    return { key, uploadId, putPart };
+  }
+
+  test('stores a stream that is longer than one part', async () => {
+    const key = createKey();
+    await getStore().writeStream(key, Readable.from([FIRST_PART, FIRST_PART, BODY]), 'video/mp4');
+
+    expect(await getStore().getByteCount(key)).toBe(10_485_770);
+  });
+
+  test('stores nothing of a stream that fails', async () => {
+    const key = createKey();
+    async function* readChunks() {
+      yield* [FIRST_PART, FIRST_PART];
+      throw new Error('the source failed');
+    }
+
+    await expect(getStore().writeStream(key, Readable.from(readChunks()), 'video/mp4')).rejects.toBeDefined();
+    expect(await getStore().getByteCount(key)).toBeNull();
+  });
+
+  test('lists no parts of a new upload', async () => {
+    const { key, uploadId } = await startUpload();
+
+    expect(await getStore().listParts(key, uploadId)).toEqual([]);
+  });
+
+  test('lists a part that was sent twice once', async () => {
+    const { key, uploadId, putPart } = await startUpload();
+    await putPart(2, BODY);
+    await putPart(2, BODY);
+
+    expect(await getStore().listParts(key, uploadId)).toEqual([{ partNumber: 2, byteCount: 10 }]);
+  });
+
+  test('joins parts in the order of their numbers', async () => {
+    const { key, uploadId, putPart } = await startUpload();
+    await putPart(2, BODY);
+    await putPart(1, FIRST_PART);
+    await getStore().completeMultipartUpload(key, uploadId);
+
+    expect((await readText(key)).slice(FIRST_PART.length - 2)).toBe('aa0123456789');
+  });
+
+  test('refuses a part whose length differs from the signed one', async () => {
+    expect(await (await startUpload()).putPart(1, BODY, 9)).toBe(403);
+  });
+
+  test('has no upload after it was aborted, also twice', async () => {
+    const { key, uploadId, putPart } = await startUpload();
+    await putPart(1, BODY);
+    await getStore().abortMultipartUpload(key, uploadId);
+    await getStore().abortMultipartUpload(key, uploadId);
+
+    expect(await getStore().listParts(key, uploadId)).toBeNull();
+  });
 
   test('reads back a written object', async () => {
     expect(await readText(await writeObject())).toBe('0123456789');

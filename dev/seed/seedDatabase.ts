@@ -1,4 +1,5 @@
 import { seedAccounts } from './seedAccounts';
+import { seedMediaKinds } from './seedMediaKinds';
 import { seedPosts } from './seedPosts';
 import { seedPrivacy } from './seedPrivacy';
 import { InProcessBackend } from '@/dev/backend/InProcessBackend';
@@ -17,6 +18,7 @@ export async function seedDatabase(instance: DevInstance): Promise<void> {
     await markerRef.set({ isComplete: false });
     const members = await seedAccounts(backend);
     const posts = await seedPosts(backend, members);
+    await seedMediaKinds(backend, members);
     await seedPrivacy(backend, members, posts);
     await backend.runDueTasks();
     await markerRef.set({ isComplete: true });

@@ -11,10 +11,14 @@ const CROP_SIZES: Record<string, [width: number, height: number]> = {
   wide: [2000, 900],
 };
 
+export function getSeedPhotoPath(name: string): string {
+  return path.join(PHOTO_DIRECTORY, `${name}.jpg`);
+}
+
 /** `reference` is a photo's name, optionally with a crop: "skyline" or "skyline:portrait". */
 export function readSeedPhoto(reference: string): Promise<Buffer> {
-  const [name, cropName = ''] = reference.split(':');
-  const filePath = path.join(PHOTO_DIRECTORY, `${name}.jpg`);
+  const [name = '', cropName = ''] = reference.split(':');
+  const filePath = getSeedPhotoPath(name);
   const cropSize = CROP_SIZES[cropName];
   return cropSize
     ? sharp(filePath)
