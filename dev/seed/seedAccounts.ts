@@ -1,10 +1,15 @@
+import { subDays } from 'date-fns';
 import { readSeedPhoto } from './seedPhotos';
 import type { InProcessBackend } from '@/dev/backend/InProcessBackend';
 import { createMember, publishPost, type Member } from '@/dev/backend/members';
 
+const ACCOUNT_AGE_DAYS = 40;
+
 export const SEED_ACCOUNTS = [
   {
     handle: 'ridgeline',
+    cityName: 'Innsbruck',
+    keywords: ['city', 'dusk'],
     displayName: 'Ridgeline Studio',
     accountType: 'photographer',
     timeZone: 'Europe/Vienna',
@@ -15,6 +20,8 @@ export const SEED_ACCOUNTS = [
   },
   {
     handle: 'northlight',
+    cityName: 'Milan',
+    keywords: ['architecture'],
     displayName: 'Northlight',
     accountType: 'photographer',
     timeZone: 'Europe/Rome',
@@ -25,6 +32,8 @@ export const SEED_ACCOUNTS = [
   },
   {
     handle: 'bluehour',
+    cityName: 'Monza',
+    keywords: ['night', 'workshops'],
     displayName: 'Blue Hour',
     accountType: 'business',
     timeZone: 'America/New_York',
@@ -35,6 +44,8 @@ export const SEED_ACCOUNTS = [
   },
   {
     handle: 'mara_v',
+    cityName: 'Milan',
+    keywords: ['editorial'],
     displayName: 'Mara Véber',
     accountType: 'model',
     timeZone: 'Europe/Rome',
@@ -45,6 +56,8 @@ export const SEED_ACCOUNTS = [
   },
   {
     handle: 'fieldnotes',
+    cityName: 'London',
+    keywords: ['documentary'],
     displayName: 'Field Notes',
     accountType: 'journalist',
     timeZone: 'Europe/London',
@@ -55,6 +68,8 @@ export const SEED_ACCOUNTS = [
   },
   {
     handle: 'inkwell',
+    cityName: 'Como',
+    keywords: ['drawing'],
     displayName: 'Inkwell',
     accountType: 'artist',
     timeZone: 'Asia/Tokyo',
@@ -65,6 +80,8 @@ export const SEED_ACCOUNTS = [
   },
   {
     handle: 'tomas',
+    cityName: 'São Paulo',
+    keywords: [],
     displayName: 'Tomás Araújo',
     accountType: 'personal',
     timeZone: 'America/Sao_Paulo',
@@ -75,6 +92,8 @@ export const SEED_ACCOUNTS = [
   },
   {
     handle: 'priya',
+    cityName: 'Mumbai',
+    keywords: [],
     displayName: 'Priya Nair',
     accountType: 'personal',
     timeZone: 'Asia/Kolkata',
@@ -89,10 +108,16 @@ export type SeedHandle = (typeof SEED_ACCOUNTS)[number]['handle'];
 export type SeedMembers = Record<SeedHandle, Member>;
 
 export async function seedAccounts(backend: InProcessBackend): Promise<SeedMembers> {
+  backend.setTime(subDays(new Date(), ACCOUNT_AGE_DAYS));
   const members = {} as SeedMembers;
   for (const account of SEED_ACCOUNTS) {
     const member = await createMember(backend, account);
-    await member.api.accounts.updateProfile(account);
+    const [city] = await member.api.search.suggestCities({ text: account.cityName });
+    await member.api.accounts.updateProfile({
+      ...account,
+      keywords: [...account.keywords],
+      cityId: city?.id,
+    });
     await publishPost(backend, member, { purpose: 'avatar', files: [await readSeedPhoto(account.avatar)] });
     members[account.handle] = member;
   }
@@ -100,5 +125,6 @@ export async function seedAccounts(backend: InProcessBackend): Promise<SeedMembe
     for (const followee of follows)
       await members[handle].api.follows.followAccount({ accountId: members[followee].id });
   }
+  await backend.runDueTasks();
   return members;
 }

@@ -2,6 +2,7 @@ import { seedAccounts } from './seedAccounts';
 import { seedMediaKinds } from './seedMediaKinds';
 import { seedPosts } from './seedPosts';
 import { seedPrivacy } from './seedPrivacy';
+import { seedSocial } from './seedSocial';
 import { InProcessBackend } from '@/dev/backend/InProcessBackend';
 import type { DevInstance } from '@/dev/instance';
 
@@ -21,6 +22,7 @@ export async function seedDatabase(instance: DevInstance): Promise<void> {
     await seedMediaKinds(backend, members);
     await seedPrivacy(backend, members, posts);
     await backend.runDueTasks();
+    await seedSocial(backend, members, posts);
     await markerRef.set({ isComplete: true });
   } finally {
     await backend.close();

@@ -18,6 +18,16 @@ export function createModel(members) {
     albums: [],
     /** { id, postId, owner, album, audience, fileKey, isDeleted }, newest first. `fileKey` is set once ready. */
     media: [],
+    /** Unique to this model, since search covers the whole project. An item has at most one, as `keyword`. */
+    keywords: ['red', 'blue'].map((word) => word + members[0].id.toLowerCase().slice(0, 10)),
+    /** { id, author, media } */
+    comments: [],
+    /** { album, media } */
+    reposts: [],
+    /** { circle, media } */
+    shares: [],
+    /** { id, owner, audience } */
+    attachments: [],
   };
 }
 
@@ -72,5 +82,5 @@ export function listVisibleMedia(model, viewer) {
 
 /** Everything that has an `owner` and an `audience`. */
 export function listContent(model) {
-  return [...model.albums, ...model.media];
+  return [...model.albums, ...model.media, ...model.attachments];
 }

@@ -1,23 +1,6 @@
+import { collectFacts, listCountFacts, readIfFound } from './facts';
 import { canSeeAlbum, isBlockedEitherWay, isFollowing, listVisibleMedia } from './model';
-
-/** Hidden content must give NOT_FOUND, and no other error. */
-async function readIfFound(request) {
-  try {
-    return await request;
-  } catch (error) {
-    if (error.code === 'NOT_FOUND') return undefined;
-    throw error;
-  }
-}
-
-async function collectFacts(items, listFacts) {
-  return (await Promise.all(items.map(listFacts))).flat();
-}
-
-/** A count as one fact for each unit, so that too high a count is a leak and too low a count is missing. */
-function listCountFacts(id, count) {
-  return Array.from({ length: count }, (_, index) => `${id} has at least ${index + 1} items`);
-}
+import { SOCIAL_OBSERVATIONS } from './socialObservations';
 
 const listIds = (items) => items.map(({ id }) => id);
 const listReadyMedia = (model) => model.media.filter(({ fileKey }) => fileKey);
@@ -38,10 +21,9 @@ const profiles = {
 
 const timeline = {
   read: async (_, viewer) =>
-    (await viewer.api.timeline.listPosts({})).items.flatMap((post) => [
-      ...listIds(post.previewMedia),
-      ...listCountFacts(post.id, post.mediaCount),
-    ]),
+    (await viewer.api.timeline.listPosts({})).items
+      .filter(({ sharer }) => !sharer)
+      .flatMap((post) => [...listIds(post.previewMedia), ...listCountFacts(post.id, post.mediaCount)]),
   listExpected: (model, viewer) => {
     const media = listVisibleMedia(model, viewer).filter(({ owner }) => isFollowing(model, viewer, owner));
     const countFacts = [...new Set(media.map(({ postId }) => postId))].flatMap((postId) =>
@@ -113,6 +95,16 @@ const signedUrls = {
 
 /**
  * `read(model, viewer)` returns what the API shows a viewer, as a list of strings. `listExpected(model, viewer,
- * isSettled)` returns all that the viewer may be shown, which is exactly what is shown once no task is pending.
+ * isSettled)` returns all that the viewer may be shown, which is exactly what is shown once no task is pending,
+ * unless the observation has `isUpperBound`.
  */
-export const OBSERVATIONS = { profiles, timeline, journals, albumLists, albumPages, singleItems, signedUrls };
+export const OBSERVATIONS = {
+  profiles,
+  timeline,
+  journals,
+  albumLists,
+  albumPages,
+  singleItems,
+  signedUrls,
+  ...SOCIAL_OBSERVATIONS,
+};
