@@ -21,7 +21,7 @@ function EmptyScreen() {
 /** Renders `Screen`, pushed over an empty "Tabs" route, for a signed-in member with a real session. */
 export async function renderWithProviders(
   Screen,
-  { params, procedures = {}, services = createFakeServices(), prepareSession } = {},
+  { params, procedures = {}, services = createFakeServices(), prepareSession, otherRouteNames = [] } = {},
 ) {
   hideToast();
   mockApi(procedures);
@@ -48,6 +48,9 @@ export async function renderWithProviders(
                 <Stack.Navigator screenOptions={{ headerShown: false }}>
                   <Stack.Screen name="Tabs" component={EmptyScreen} />
                   <Stack.Screen name="Subject" component={Screen} />
+                  {otherRouteNames.map((name) => (
+                    <Stack.Screen key={name} name={name} component={EmptyScreen} />
+                  ))}
                 </Stack.Navigator>
               </NavigationContainer>
               <ToastHost />
