@@ -29,7 +29,7 @@ test('counts a repeated like once', async () => {
 test('keeps the counts when the owner edits the item', async () => {
   const { owner, viewer, mediaId } = await createPost();
   await viewer.api.engagement.setLike({ mediaId, isLiked: true });
-  await owner.api.mediaEdits.updateMedia({
+  await owner.api.mediaEdits.updateSelection({
     mediaIds: [mediaId],
     changes: { caption: 'New' },
     isWideningConfirmed: false,

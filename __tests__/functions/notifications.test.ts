@@ -62,7 +62,7 @@ test('notifies of a like once, however often it is toggled', async () => {
 
 test('notifies a circle’s member once for a post of several items', async () => {
   const { owner: member, viewer: author } = await createPair();
-  const { circleId } = await author.api.circles.createCircle({ name: 'Clients' });
+  const { id: circleId } = await author.api.circles.createCircle({ name: 'Clients' });
   await author.api.circles.addMember({ circleId, memberId: member.id });
   await publishPost(author, {
     files: await createJpegs(3),

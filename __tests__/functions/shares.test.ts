@@ -12,7 +12,7 @@ async function shareToCircle({ isMemberFollower, audience }) {
   const member = await createMember();
   await followAccount(sharer, owner);
   if (isMemberFollower) await followAccount(member, sharer);
-  const { circleId } = await sharer.api.circles.createCircle({ name: 'Crew' });
+  const { id: circleId } = await sharer.api.circles.createCircle({ name: 'Crew' });
   await sharer.api.circles.addMember({ circleId, memberId: member.id });
   const { mediaId } = await publishPost(owner, { audience });
   await sharer.api.shares.shareToCircle({ mediaId, circleId });

@@ -23,7 +23,7 @@ async function setKeyword(context) {
   );
   if (!media) return null;
   media.keyword = context.random.pickItem(context.model.keywords);
-  await media.owner.api.mediaEdits.updateMedia({
+  await media.owner.api.mediaEdits.updateSelection({
     mediaIds: [media.id],
     changes: { keywords: [media.keyword] },
     isWideningConfirmed: false,
