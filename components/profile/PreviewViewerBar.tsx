@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { AccountPicker } from '@/components/accounts/AccountPicker';
 import { PRIVACY_LABELS } from '@/components/audience/privacyLabels';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
@@ -8,6 +8,7 @@ import type { AccountSummary } from '@/domain/accounts/accountViews';
 import type { PreviewViewer } from '@/domain/visibility/previewViewer';
 import { useCirclesQuery } from '@/hooks/circles/useCircles';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { SPACING } from '@/lib/theme/metrics';
 
 /** Cuts through a third row of chips, which shows that the bar scrolls. */
@@ -25,6 +26,7 @@ interface PreviewViewerBarProps {
 }
 
 export function PreviewViewerBar({ viewer, onChange }: PreviewViewerBarProps): ReactElement {
+  const styles = useStyles();
   const circles = useCirclesQuery().data ?? [];
   const accountSheet = useDisclosure();
   const [accountName, setAccountName] = useState('');
@@ -75,7 +77,13 @@ export function PreviewViewerBar({ viewer, onChange }: PreviewViewerBarProps): R
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, maxHeight: MAX_BAR_HEIGHT },
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: MAX_BAR_HEIGHT,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   chips: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-});
+}));
