@@ -34,6 +34,11 @@ export function MediaSummaryRow({ media, owner }: MediaWithOwner): ReactElement 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { paddingVertical: SPACING.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
+  row: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   thumbnail: { width: SIZES.control, height: SIZES.control, borderRadius: RADII.control },
 }));

@@ -15,7 +15,8 @@ export function NotificationRow({ notification }: { notification: NotificationVi
   const openLink = useOpenLink();
   const { type, actor, detail, thumbnail, link, createdAtMs, isUnread } = notification;
   return (
-    <Touchable onPress={() => openLink(link)} style={[styles.row, isUnread && styles.unreadRow]}>
+    <Touchable onPress={() => openLink(link)} style={styles.row}>
+      {isUnread && <View style={styles.unreadDot} />}
       <Avatar account={actor} size={SIZES.touchTarget} />
       <View style={styles.texts}>
         <Text variant="callout" numberOfLines={3}>
@@ -41,7 +42,14 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  unreadRow: { backgroundColor: colors.accentSurface },
+  unreadDot: {
+    position: 'absolute',
+    left: SPACING.xs,
+    width: SPACING.sm,
+    height: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accent,
+  },
   texts: { flex: 1 },
   thumbnail: {
     width: SIZES.touchTarget,

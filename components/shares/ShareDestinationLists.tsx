@@ -13,7 +13,6 @@ import { useCirclesQuery } from '@/hooks/circles/useCircles';
 import { useSession } from '@/hooks/session/useSession';
 import { useAddRepostMutation, useShareToCircleMutation } from '@/hooks/shares/useShares';
 import { formatCount } from '@/lib/formatting/numbers';
-import { SPACING } from '@/lib/theme/metrics';
 
 interface DestinationListProps {
   mediaId: string;
@@ -97,6 +96,6 @@ export function AlbumShareList({ mediaId, onDone }: DestinationListProps): React
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, marginHorizontal: -SPACING.lg },
+  list: { flex: 1 },
   content: { flexGrow: 1 },
 });

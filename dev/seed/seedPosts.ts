@@ -46,10 +46,10 @@ const SEED_POSTS = {
     handle: 'mara_v',
     hoursAgo: 20,
     privacy: 'public',
-    caption: 'New headshots, window light only.',
+    caption: 'A new headshot, and the day around it.',
     keywords: ['portrait'],
     locationName: 'Milan',
-    photos: ['profile-picture-woman-02'],
+    photos: ['profile-picture-woman-02', 'friends', 'coffeeshop:portrait'],
   },
   moving: {
     handle: 'fieldnotes',

@@ -71,7 +71,10 @@ async function renderImage(
 
   // JPEG encodes several times faster than WebP, but has no transparency or animation.
   const format = metadata.hasAlpha || isAnimated ? 'webp' : 'jpeg';
-  const { data, info } = await image.toFormat(format, { quality }).toBuffer({ resolveWithObject: true });
+  // Optimised Huffman tables save 1 to 4% of the bytes, for a fifth of the encoding's CPU time.
+  const { data, info } = await image
+    .toFormat(format, { quality, optimiseCoding: false })
+    .toBuffer({ resolveWithObject: true });
   return { data, format, width: info.width, height: info.pageHeight ?? info.height };
 }
 
