@@ -97,7 +97,14 @@ export function CaptureLayout({
         )}
         <View style={styles.side}>{isIdle && camera && <FlipButton {...mode} />}</View>
       </View>
-      <View style={styles.modeBar}>{isIdle && mode.modeBar}</View>
+      {/* It keeps its height while hidden, so the picture does not move as a recording starts. */}
+      <View
+        aria-hidden={!isIdle}
+        pointerEvents={isIdle ? 'auto' : 'none'}
+        style={[styles.modeBar, !isIdle && styles.hidden]}
+      >
+        {mode.modeBar}
+      </View>
     </View>
   );
 }
@@ -133,4 +140,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   side: { width: SIZES.touchTarget },
   modeBar: { minHeight: SIZES.header },
+  hidden: { opacity: 0 },
 }));

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CameraPreview } from './CameraPreview';
 import { CaptureLayout } from './CaptureLayout';
 import type { CaptureModeProps } from './captureTypes';
 import { useCamera } from '@/hooks/capture/useCamera';
 import { useCaptureTask } from '@/hooks/capture/useCaptureTask';
+import { SIZES, SPACING } from '@/lib/theme/metrics';
 
 const PHOTO_SHAPE = { width: 3, height: 4 };
 
@@ -25,13 +27,18 @@ export function PhotoMode(mode: CaptureModeProps): ReactElement {
       camera={camera}
       shutter={{ label: 'Take photo', face: 'photo', task, onPress: capturePhoto }}
     >
-      <CameraPreview
-        camera={camera}
-        settings={mode.settings}
-        shape={PHOTO_SHAPE}
-        mode="picture"
-        ratio="4:3"
-      />
+      <View style={styles.preview}>
+        <CameraPreview
+          camera={camera}
+          settings={mode.settings}
+          shape={PHOTO_SHAPE}
+          mode="picture"
+          ratio="4:3"
+        />
+      </View>
     </CaptureLayout>
   );
 }
+
+// The picture starts below the top row of buttons.
+const styles = StyleSheet.create({ preview: { flex: 1, paddingTop: SIZES.touchTarget + 2 * SPACING.md } });

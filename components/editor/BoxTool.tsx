@@ -27,7 +27,7 @@ export function BoxPanel({
 
   return (
     <PanelSection>
-      <PanelHint>Cover a face or a sign. Others never get what is under a box.</PanelHint>
+      <PanelHint>Cover a face or a sign. Only you keep the original.</PanelHint>
       {box && (
         <ColorPicker
           label="Box colour"

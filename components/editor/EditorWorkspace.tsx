@@ -8,6 +8,7 @@ import { FittedFrame } from '@/components/ui/FittedFrame';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { EditControls } from '@/hooks/editor/useEditHistory';
+import { useIsKeyboardShown } from '@/hooks/ui/useIsKeyboardShown';
 import { createEditDrawing, type EditSource } from '@/lib/editor/createEditDrawing';
 import { getEditGeometry } from '@/lib/editor/editGeometry';
 import { SIZES, SPACING } from '@/lib/theme/metrics';
@@ -26,6 +27,8 @@ export function EditorWorkspace({
   const [tool, setTool] = useState(EDITOR_TOOLS[0]);
   const [selection, setSelection] = useState<string | null>(null);
   const [isComparing, setIsComparing] = useState(false);
+  // Above the keyboard, the picture needs all the room that is left.
+  const isTyping = useIsKeyboardShown();
   const { operations } = controls;
   const { Panel, Overlay, isCropIgnored } = tool;
 
@@ -66,22 +69,26 @@ export function EditorWorkspace({
           )}
         </FittedFrame>
       </Pressable>
-      <Touchable aria-label="Hold to see the original" {...holdToCompare} style={styles.compareButton}>
-        <Text variant="caption" color="textSecondary">
-          {isComparing ? 'Original' : 'Hold to see the original'}
-        </Text>
-      </Touchable>
-      <View style={styles.panel}>
+      {!isTyping && (
+        <Touchable aria-label="Hold to see the original" {...holdToCompare} style={styles.compareButton}>
+          <Text variant="caption" color="textSecondary">
+            {isComparing ? 'Original' : 'Hold to see the original'}
+          </Text>
+        </Touchable>
+      )}
+      <View style={isTyping ? styles.typingPanel : styles.panel}>
         <Panel {...toolProps} />
       </View>
-      <ToolBar
-        tool={tool}
-        onChange={(nextTool) => {
-          controls.commitPreview();
-          setSelection(null);
-          setTool(nextTool);
-        }}
-      />
+      {!isTyping && (
+        <ToolBar
+          tool={tool}
+          onChange={(nextTool) => {
+            controls.commitPreview();
+            setSelection(null);
+            setTool(nextTool);
+          }}
+        />
+      )}
     </>
   );
 }
@@ -96,5 +103,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
   },
+  typingPanel: { paddingVertical: SPACING.sm },
   panel: { minHeight: MIN_PANEL_HEIGHT, justifyContent: 'center' },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import type { ToolOverlayProps } from './editorTypes';
-import { findLayer, type OperationOfType } from '@/domain/editor/editOperations';
+import { findLayer, setOperation, type OperationOfType } from '@/domain/editor/editOperations';
 import { useDragGesture } from '@/hooks/editor/useDragGesture';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { layOutTextLayer } from '@/lib/editor/createEditDrawing';
@@ -61,22 +60,19 @@ function TextHandle({
 /** One finger drags a text. Two fingers, anywhere on the picture, scale and turn the selected one. */
 export function TextOverlay(tool: ToolOverlayProps): ReactElement {
   const styles = useStyles();
-  const selectedLayer = findLayer(tool.operations, 'text', tool.selection);
+
   // Both gestures change the layer between two renders, so each builds on the other's latest value.
-  const transformedLayer = useSharedValue<TextLayer | undefined>(undefined);
-
   function transformLayer(scaleChange: number, rotationChange: number): void {
-    const layer = transformedLayer.get() ?? selectedLayer;
-    if (!layer) return;
-    const fontSize = clampToRange(layer.fontSize * scaleChange, MIN_TEXT_SIZE, MAX_TEXT_SIZE);
-    const nextLayer = { ...layer, fontSize, rotationRad: layer.rotationRad + rotationChange };
-    transformedLayer.set(nextLayer);
-    tool.previewOperation(nextLayer);
-  }
-
-  function endTransform(): void {
-    transformedLayer.set(undefined);
-    tool.commitPreview();
+    tool.previewChange((operations) => {
+      const layer = findLayer(operations, 'text', tool.selection);
+      if (!layer) return operations;
+      const fontSize = clampToRange(layer.fontSize * scaleChange, MIN_TEXT_SIZE, MAX_TEXT_SIZE);
+      return setOperation(operations, {
+        ...layer,
+        fontSize,
+        rotationRad: layer.rotationRad + rotationChange,
+      });
+    });
   }
 
   const stageGestures = [
@@ -84,12 +80,12 @@ export function TextOverlay(tool: ToolOverlayProps): ReactElement {
       .withTestId('text-pinch')
       .runOnJS(true)
       .onChange(({ scaleChange }) => transformLayer(scaleChange, 0))
-      .onEnd(endTransform),
+      .onEnd(tool.commitPreview),
     Gesture.Rotation()
       .withTestId('text-rotation')
       .runOnJS(true)
       .onChange(({ rotationChange }) => transformLayer(1, rotationChange))
-      .onEnd(endTransform),
+      .onEnd(tool.commitPreview),
   ];
   return (
     <GestureDetector gesture={Gesture.Simultaneous(...stageGestures)}>

@@ -8,6 +8,7 @@ import { ColorPicker } from '@/components/drawing/ColorPicker';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { findLayer } from '@/domain/editor/editOperations';
+import { useIsKeyboardShown } from '@/hooks/ui/useIsKeyboardShown';
 import { createTextLayer, MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '@/lib/editor/createLayers';
 import { getTurnAngleRad } from '@/lib/editor/editGeometry';
 
@@ -22,6 +23,7 @@ export function TextPanel({
   ...controls
 }: ToolProps): ReactElement {
   const { previewOperation, commitPreview, applyOperation } = controls;
+  const isTyping = useIsKeyboardShown();
   const layer = findLayer(operations, 'text', selection);
 
   function addText(): void {
@@ -66,30 +68,34 @@ export function TextPanel({
           color={layer.color}
           onChange={(color) => applyOperation({ ...layer, color })}
         />
-        <SliderRow
-          label="Size"
-          min={MIN_TEXT_SIZE}
-          max={MAX_TEXT_SIZE}
-          value={layer.fontSize}
-          valueText={String(Math.round((100 * layer.fontSize) / MAX_TEXT_SIZE))}
-          onChange={(fontSize) => previewOperation({ ...layer, fontSize })}
-          onChangeEnd={commitPreview}
-        />
-        <SliderRow
-          label="Angle"
-          min={-180}
-          max={180}
-          value={angleDegrees}
-          valueText={`${angleDegrees}°`}
-          onChange={(degrees) => {
-            const steppedDegrees = ANGLE_STEP_DEGREES * Math.round(degrees / ANGLE_STEP_DEGREES);
-            previewOperation({
-              ...layer,
-              rotationRad: steppedDegrees / DEGREES_PER_RADIAN - getTurnAngleRad(geometry),
-            });
-          }}
-          onChangeEnd={commitPreview}
-        />
+        {!isTyping && (
+          <>
+            <SliderRow
+              label="Size"
+              min={MIN_TEXT_SIZE}
+              max={MAX_TEXT_SIZE}
+              value={layer.fontSize}
+              valueText={String(Math.round((100 * layer.fontSize) / MAX_TEXT_SIZE))}
+              onChange={(fontSize) => previewOperation({ ...layer, fontSize })}
+              onChangeEnd={commitPreview}
+            />
+            <SliderRow
+              label="Angle"
+              min={-180}
+              max={180}
+              value={angleDegrees}
+              valueText={`${angleDegrees}°`}
+              onChange={(degrees) => {
+                const steppedDegrees = ANGLE_STEP_DEGREES * Math.round(degrees / ANGLE_STEP_DEGREES);
+                previewOperation({
+                  ...layer,
+                  rotationRad: steppedDegrees / DEGREES_PER_RADIAN - getTurnAngleRad(geometry),
+                });
+              }}
+              onChangeEnd={commitPreview}
+            />
+          </>
+        )}
       </View>
     </PanelSection>
   );

@@ -46,9 +46,10 @@ export function ToolBar({
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginTop: SPACING.md },
-  tools: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: SPACING.sm },
+  tools: { flexGrow: 1, justifyContent: 'space-between', paddingLeft: SPACING.xs },
   tool: {
     minWidth: SIZES.touchTarget,
+    paddingHorizontal: SPACING.xs,
     minHeight: SIZES.header,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
+import { open, readdir, rm, stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { getObjectPath, readSigningSecret, signRequest, writeObjectFile } from './objectFiles';
 import { readStoreMode } from './storeMode';
@@ -58,19 +58,17 @@ export class LocalObjectStore implements ObjectStore {
 
   async createMultipartUpload(): Promise<string> {
     this.checkMode();
-    const uploadId = randomUUID();
-    await mkdir(getObjectPath(this.directory, getPartPrefix(uploadId)), { recursive: true });
-    return uploadId;
+    return randomUUID();
   }
 
   createPartUrl(_key: string, uploadId: string, part: ObjectPart, signedAt: Date): Promise<string> {
     return this.createUploadUrl(getPartPrefix(uploadId) + part.partNumber, part.byteCount, signedAt);
   }
 
-  async listParts(_key: string, uploadId: string): Promise<ObjectPart[] | null> {
+  async listParts(_key: string, uploadId: string): Promise<ObjectPart[]> {
     this.checkMode();
     const partDirectory = getObjectPath(this.directory, getPartPrefix(uploadId));
-    if (!existsSync(partDirectory)) return null;
+    if (!existsSync(partDirectory)) return [];
     const partNumbers = (await readdir(partDirectory)).map(Number).sort((first, second) => first - second);
     return Promise.all(
       partNumbers.map(async (partNumber) => ({
@@ -82,7 +80,7 @@ export class LocalObjectStore implements ObjectStore {
 
   async completeMultipartUpload(key: string, uploadId: string): Promise<void> {
     const parts = await this.listParts(key, uploadId);
-    if (!parts) throw new Error(`uploadId ${uploadId} does not exist`);
+    if (parts.length === 0) throw new Error(`uploadId ${uploadId} has no parts`);
     await writeObjectFile(this.directory, key, this.readParts(uploadId, parts));
     await this.deletePrefix(getPartPrefix(uploadId));
   }

@@ -7,10 +7,13 @@ import {
   moveInHistory,
 } from '@/lib/editor/editHistory';
 
+type OperationsChange = (operations: EditOperation[]) => EditOperation[];
+
 export interface EditControls {
   operations: EditOperation[];
   /** Shows an operation without making an undo step of it yet. */
   previewOperation: (operation: EditOperation) => void;
+  previewChange: (getOperations: OperationsChange) => void;
   /** Makes one undo step of what has been previewed. */
   commitPreview: () => void;
   applyOperation: (operation: EditOperation) => void;
@@ -30,7 +33,11 @@ export function useEditHistory(initialOperations: EditOperation[]): EditHistoryC
   const [history, setHistory] = useState(() => createEditHistory(initialOperations));
   const { steps, stepIndex } = commitOperations(history);
 
-  function applyChange(getOperations: (operations: EditOperation[]) => EditOperation[]): void {
+  function previewChange(getOperations: OperationsChange): void {
+    setHistory((current) => ({ ...current, operations: getOperations(current.operations) }));
+  }
+
+  function applyChange(getOperations: OperationsChange): void {
     setHistory((current) =>
       commitOperations({ ...commitOperations(current), operations: getOperations(current.operations) }),
     );
@@ -38,8 +45,8 @@ export function useEditHistory(initialOperations: EditOperation[]): EditHistoryC
 
   return {
     operations: history.operations,
-    previewOperation: (operation) =>
-      setHistory((current) => ({ ...current, operations: setOperation(current.operations, operation) })),
+    previewOperation: (operation) => previewChange((operations) => setOperation(operations, operation)),
+    previewChange,
     commitPreview: () => setHistory(commitOperations),
     applyOperation: (operation) => applyChange((operations) => setOperation(operations, operation)),
     removeOperations: (...keys) => applyChange((operations) => keys.reduce(removeOperation, operations)),

@@ -61,7 +61,7 @@ function scaleContrast(factor: number): ColorMatrix {
 }
 
 const FILTER_MATRICES: Record<FilterName, ColorMatrix> = {
-  golden: chainMatrices(scaleSaturation(1.1), scaleChannels([1.14, 1.02, 0.76], [0.03, 0.02, 0])),
+  golden: chainMatrices(scaleSaturation(1.1), scaleChannels([1.04, 0.94, 0.8], [0.07, 0.03, 0])),
   silver: chainMatrices(scaleSaturation(0), scaleChannels([0.96, 0.97, 0.98], [0.05, 0.05, 0.06])),
   fade: chainMatrices(scaleSaturation(0.7), scaleChannels([0.8, 0.79, 0.77], [0.17, 0.16, 0.16])),
   noir: chainMatrices(scaleSaturation(0, [0.5, 0.4, 0.04]), scaleContrast(1.55)),

@@ -6,6 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { renderWithProviders } from '@/__tests__/support/renderWithProviders';
 import { loadFonts } from '@/__tests__/support/skia';
 import { TextOverlay } from '@/components/editor/TextOverlay';
+import { useEditHistory } from '@/hooks/editor/useEditHistory';
 import { getEditGeometry } from '@/lib/editor/editGeometry';
 
 const SIZE = { width: 400, height: 200 };
@@ -29,17 +30,23 @@ test.each([
   ['text-pinch', { scale: 1 }, { scale: 2 }, { fontSize: 0.2 }],
   ['text-rotation', { rotation: 0 }, { rotation: 0.5 }, { rotationRad: 0.5 }],
 ])('the gesture %s changes the selected text', async (testId, startEvent, endEvent, expectedChange) => {
-  const tool = {
-    previewOperation: jest.fn(),
-    commitPreview: jest.fn(),
-    onSelect: jest.fn(),
-    operations: [TEXT],
-    selection: 'text',
-  };
   const source = { size: SIZE, fonts: loadFonts() };
-  await renderWithProviders(() => (
-    <TextOverlay {...tool} source={source} geometry={getEditGeometry(SIZE, [])} stageSize={SIZE} />
-  ));
+  const reportOperations = jest.fn();
+  function Stage() {
+    const history = useEditHistory([TEXT]);
+    reportOperations(history.operations);
+    return (
+      <TextOverlay
+        {...history}
+        source={source}
+        geometry={getEditGeometry(SIZE, [])}
+        stageSize={SIZE}
+        selection="text"
+        onSelect={jest.fn()}
+      />
+    );
+  }
+  await renderWithProviders(Stage);
 
   await act(async () =>
     fireGestureHandler(getByGestureTestId(testId), [
@@ -50,5 +57,5 @@ test.each([
     ]),
   );
 
-  expect(tool.previewOperation).toHaveBeenLastCalledWith({ ...TEXT, ...expectedChange });
+  expect(reportOperations).toHaveBeenLastCalledWith([{ ...TEXT, ...expectedChange }]);
 });

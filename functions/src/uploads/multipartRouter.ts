@@ -27,21 +27,26 @@ async function isAssembled({ objectStore }: ServerServices, media: MediaDocument
   return (await objectStore.getByteCount(getStagingKey(media.id))) === media.byteCount;
 }
 
-/** The object store is the record of finished parts. Returns null if it has no upload for the item. */
-async function listMissingParts(
-  { objectStore }: ServerServices,
-  media: MediaDocument,
-): Promise<number[] | null> {
-  const stored =
-    media.multipartUploadId &&
-    (await objectStore.listParts(getStagingKey(media.id), media.multipartUploadId));
-  if (!stored) return null;
-  return listUploadParts(media.byteCount)
-    .filter(
-      (part) =>
-        !stored.some((other) => other.partNumber === part.partNumber && other.byteCount === part.byteCount),
-    )
+/** The object store is the record of finished parts. */
+async function listMissingParts({ objectStore }: ServerServices, media: MediaDocument): Promise<number[]> {
+  const { id, multipartUploadId, byteCount } = media;
+  const storedParts = multipartUploadId
+    ? await objectStore.listParts(getStagingKey(id), multipartUploadId)
+    : [];
+  const storedByteCounts = new Map(storedParts.map((part) => [part.partNumber, part.byteCount]));
+  return listUploadParts(byteCount)
+    .filter((part) => storedByteCounts.get(part.partNumber) !== part.byteCount)
     .map(({ partNumber }) => partNumber);
+}
+
+async function restartUpload(
+  { objectStore, firestore }: ServerServices,
+  media: MediaDocument,
+): Promise<void> {
+  const key = getStagingKey(media.id);
+  if (media.multipartUploadId) await objectStore.abortMultipartUpload(key, media.multipartUploadId);
+  const multipartUploadId = await objectStore.createMultipartUpload(key);
+  await writeMedia(firestore, media.id, (current) => (current ? { ...current, multipartUploadId } : null));
 }
 
 /** Sends an original in parts. `uploads.completeUpload` follows, as it does after a single PUT. */
@@ -50,13 +55,10 @@ export const multipartRouter = createRouter({
   openUpload: uploadProcedure.mutation(async ({ ctx: { services, media } }): Promise<number[]> => {
     if (await isAssembled(services, media)) return [];
     const missingPartNumbers = await listMissingParts(services, media);
-    if (missingPartNumbers) return missingPartNumbers;
-
-    const multipartUploadId = await services.objectStore.createMultipartUpload(getStagingKey(media.id));
-    await writeMedia(services.firestore, media.id, (current) =>
-      current ? { ...current, multipartUploadId } : null,
-    );
-    return listUploadParts(media.byteCount).map(({ partNumber }) => partNumber);
+    // An upload without parts may have expired, and some stores do not say so.
+    if (missingPartNumbers.length === listUploadParts(media.byteCount).length)
+      await restartUpload(services, media);
+    return missingPartNumbers;
   }),
 
   createPartUrl: uploadProcedure
@@ -73,10 +75,8 @@ export const multipartRouter = createRouter({
   assembleParts: uploadProcedure.mutation(async ({ ctx: { services, media } }) => {
     if (await isAssembled(services, media)) return;
     const missingPartNumbers = await listMissingParts(services, media);
-    if (!media.multipartUploadId || missingPartNumbers?.length !== 0)
-      throw createIncompleteError(
-        `media ${media.id} lacks parts ${missingPartNumbers?.join(', ') ?? '(all)'}`,
-      );
+    if (!media.multipartUploadId || missingPartNumbers.length > 0)
+      throw createIncompleteError(`media ${media.id} lacks parts ${missingPartNumbers.join(', ')}`);
     await services.objectStore.completeMultipartUpload(getStagingKey(media.id), media.multipartUploadId);
   }),
 });

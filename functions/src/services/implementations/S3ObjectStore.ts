@@ -105,11 +105,9 @@ export class S3ObjectStore implements ObjectStore {
     return getSignedUrl(this.client, command, { expiresIn: SIGNED_URL_LIFETIME_SEC, signingDate: signedAt });
   }
 
-  async listParts(key: string, uploadId: string): Promise<ObjectPart[] | null> {
-    const parts = await this.readParts(key, uploadId).catch(ignoreMissingUpload);
-    return (
-      parts && parts.map(({ PartNumber = 0, Size = 0 }) => ({ partNumber: PartNumber, byteCount: Size }))
-    );
+  async listParts(key: string, uploadId: string): Promise<ObjectPart[]> {
+    const parts = (await this.readParts(key, uploadId).catch(ignoreMissingUpload)) ?? [];
+    return parts.map(({ PartNumber = 0, Size = 0 }) => ({ partNumber: PartNumber, byteCount: Size }));
   }
 
   async completeMultipartUpload(key: string, uploadId: string): Promise<void> {
@@ -160,6 +158,7 @@ export class S3ObjectStore implements ObjectStore {
     const parts: Part[] = [];
     for await (const page of paginateListParts({ client: this.client }, this.getUploadInput(key, uploadId)))
       parts.push(...(page.Parts ?? []));
-    return parts;
+    // SeaweedFS lists a part once for each time that it was sent.
+    return [...new Map(parts.map((part) => [part.PartNumber, part])).values()];
   }
 }

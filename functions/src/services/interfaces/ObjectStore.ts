@@ -21,8 +21,8 @@ export interface ObjectStore {
   createMultipartUpload(key: string): Promise<string>;
   /** Returns a URL that accepts one PUT body of exactly the part's `byteCount`. */
   createPartUrl(key: string, uploadId: string, part: ObjectPart, signedAt: Date): Promise<string>;
-  /** Returns the finished parts in order, or null if the upload was completed, aborted or has expired. */
-  listParts(key: string, uploadId: string): Promise<ObjectPart[] | null>;
+  /** Returns the finished parts in order. An upload that was completed, aborted or has expired has none. */
+  listParts(key: string, uploadId: string): Promise<ObjectPart[]>;
   /** Joins the finished parts into the object. */
   completeMultipartUpload(key: string, uploadId: string): Promise<void>;
   /** Succeeds if the upload does not exist. */
