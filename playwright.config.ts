@@ -29,6 +29,8 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: '__tests__/e2e' },
     { name: 'screenshots', testDir: '__tests__/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'soak', testDir: '__tests__/soak' },
+    { name: 'bench', testDir: 'benchmarks/screens' },
   ],
   webServer: {
     command: 'node --import tsx dev/start.ts --test',

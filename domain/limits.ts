@@ -49,7 +49,8 @@ export const SIGNED_URL_LIFETIME_SEC = 15 * 60;
 export const DELETED_MEDIA_RETENTION_DAYS = 30;
 
 export const TIMELINE_PAGE_SIZE = 20;
-export const TIMELINE_PREVIEW_COUNT = 4;
+/** With three, a page of the costliest cards stays under 200 reads. */
+export const TIMELINE_PREVIEW_COUNT = 3;
 export const MEDIA_PAGE_SIZE = 60;
 export const ALBUM_PAGE_SIZE = 24;
 export const ACCOUNT_PAGE_SIZE = 20;

@@ -63,6 +63,21 @@ test('after a restart without a server, the cached timeline shows under the Offl
   await expect(page.getByTestId('timeline-card').first()).toBeVisible();
 });
 
+test('a launch shows the cached timeline before any response arrives', async ({ page, backend }) => {
+  await signIn(page, { handle: 'priya' });
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage).includes('previewMedia')))
+    .toBe(true);
+
+  await page.route(
+    (url) => url.protocol === 'http:' && url.port !== String(backend.instance.ports.metro),
+    () => undefined,
+  );
+  await page.reload();
+
+  await expect(page.getByTestId('timeline-card').first()).toBeVisible();
+});
+
 test('an edited profile shows its new name, website and photo', async ({ page, backend }) => {
   const member = await createMember(backend);
   await signIn(page, member);

@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import sharp from 'sharp';
 
 /** Returns a JPEG of one colour. Different values of `seed` give different bytes. */
@@ -27,4 +29,12 @@ export async function readPixel(image, left, top) {
       .raw()
       .toBuffer()),
   ];
+}
+
+/** Playwright passes at most 50 MB of buffers to a file chooser, and any number of paths. */
+export async function writeFixtureFiles(directory, files) {
+  await mkdir(directory, { recursive: true });
+  const filePaths = files.map((_, index) => path.join(directory, `IMG_${index}.jpg`));
+  for (const [index, file] of files.entries()) await writeFile(filePaths[index], file);
+  return filePaths;
 }

@@ -50,7 +50,7 @@ export class InProcessBackend implements TaskScheduler {
     await deleteApp(this.adminApp);
   }
 
-  private takeDueTask(): Task | undefined {
+  takeDueTask(): Task | undefined {
     const nowMs = this.services.getCurrentTime().getTime();
     const index = this.pendingTasks.findIndex(({ dueAtMs }) => dueAtMs <= nowMs);
     return index === -1 ? undefined : this.pendingTasks.splice(index, 1)[0]?.task;

@@ -1,11 +1,12 @@
 import { spawn } from 'node:child_process';
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, writeFileSync } from 'node:fs';
 
 interface ProcessOptions {
   command: string;
   args: string[];
   cwd: string;
   env: Record<string, string>;
+  /** Ends in ".log". The process id is written beside it, to a ".pid" file. */
   logPath: string;
   /** The output that means that the process serves requests. */
   readyPattern: RegExp;
@@ -33,6 +34,7 @@ export function startProcess({
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
+  writeFileSync(logPath.replace(/\.log$/, '.pid'), String(child.pid));
   const log = createWriteStream(logPath);
   child.stdout.pipe(log, { end: false });
   child.stderr.pipe(log, { end: false });

@@ -1,4 +1,5 @@
 import { matchQuery, type UseMutationResult } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
 import { useActionMutation } from '@/hooks/queries/useActionMutation';
 import { PAGE_OPTIONS, usePagedQuery, type PagedQuery } from '@/hooks/queries/usePagedQuery';
@@ -20,6 +21,7 @@ export function useBlockMutation(onBlocked?: () => void): UseMutationResult<void
       const ownAccountFilter = trpc.accounts.getOwnAccount.pathFilter();
       void queryClient.resetQueries({ predicate: (query) => !matchQuery(ownAccountFilter, query) });
       void queryClient.invalidateQueries(ownAccountFilter);
+      void Image.clearDiskCache();
       showToast({ message: `${displayName} is blocked` });
     },
   });

@@ -68,13 +68,13 @@ export function createJustifiedRows<Item extends Dimensions>(
   ];
 }
 
-/** Lays out the up to four previews of a timeline card, larger than a journal would. */
+/** Lays out the up to three previews of a timeline card, larger than a journal would. */
 export function createPostRows<Item extends Dimensions>(
   items: Item[],
   rowWidth: number,
 ): JustifiedRow<Item>[] {
   const isOneRow = items.length <= 2 || sumAspectRatios(items) <= TARGET_ROW_ASPECT_RATIO;
-  const hasLandscapeLead = items.length === 3 && sumAspectRatios(items.slice(0, 1)) >= 1;
+  const hasLandscapeLead = sumAspectRatios(items.slice(0, 1)) >= 1;
   const splitIndex = hasLandscapeLead ? 1 : 2;
   const groups = isOneRow ? [items] : [items.slice(0, splitIndex), items.slice(splitIndex)];
   return groups.map((group) => createRow(group, rowWidth, rowWidth * MAX_POST_ROW_HEIGHT_RATIO));

@@ -21,6 +21,8 @@ const TASK_HANDLERS: TaskHandlers<Task> = {
   ...timelineTaskHandlers,
 };
 
+export const TASK_TYPES = Object.keys(TASK_HANDLERS);
+
 export function runTask(services: ServerServices, task: Task): Promise<void> {
   // The compiler cannot correlate the handler that `task.type` selects with `task`.
   const handleTask = TASK_HANDLERS[task.type] as (services: ServerServices, task: Task) => Promise<void>;

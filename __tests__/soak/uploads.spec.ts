@@ -1,0 +1,144 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { addHours } from 'date-fns';
+import { createRandom } from '@/__tests__/functions/privacyModel/random';
+import {
+  composePost,
+  expect,
+  getButton,
+  setStoreMode,
+  signIn,
+  submitPost,
+  test,
+} from '@/__tests__/support/browserTest';
+import { computeSha256, createJpeg, writeFixtureFiles } from '@/__tests__/support/images';
+import { sendMessage } from '@/dev/backend/conversations';
+import { createMember } from '@/dev/backend/members';
+import { getConversationId } from '@/domain/messages/messages';
+import { runTask } from '@/functions/src/tasks/runTask';
+
+const SEED = Number(process.env.SOAK_SEED ?? 1);
+const FILE_COUNT = 500;
+const FAULT_COUNT = 24;
+const MAX_RECOVERY_MS = 8 * 60_000;
+
+/** Returns the functions workers of this instance's emulator, and of no other. */
+function listWorkerPids({ stateDirectory }) {
+  const processes = execFileSync('ps', ['-eo', 'pid=,ppid=,args='], { encoding: 'utf8' })
+    .trim()
+    .split('\n')
+    .map((line) => /(\d+)\s+(\d+)\s+(.*)/.exec(line));
+  const emulatorPid = readFileSync(`${stateDirectory}/emulators.pid`, 'utf8');
+  return processes
+    .filter(([, , parentPid, args]) => parentPid === emulatorPid && args.includes('functionsEmulatorRuntime'))
+    .map(([, pid]) => Number(pid));
+}
+
+async function holdStoreMode(mode, durationMs) {
+  setStoreMode(mode);
+  await sleep(durationMs);
+  setStoreMode('normal');
+}
+
+function createFaults({ page, context, backend, media }) {
+  return {
+    slowStore: (durationMs) => holdStoreMode('slow', durationMs),
+    failingStore: (durationMs) => holdStoreMode('fail', durationMs),
+    refusingStore: (durationMs) => holdStoreMode('refuse', durationMs),
+    async droppedNetwork(durationMs) {
+      await context.setOffline(true);
+      await sleep(durationMs);
+      await context.setOffline(false);
+    },
+    killedApp: () => page.goto('/uploads'),
+    killedFunctions: () => listWorkerPids(backend.instance).forEach((pid) => process.kill(pid, 'SIGKILL')),
+    async repeatedTasks() {
+      const { docs } = await media
+        .where('status', 'in', ['processing', 'ready'])
+        .orderBy('statusChangedAt', 'desc')
+        .limit(8)
+        .get();
+      const tasks = docs.flatMap((snapshot) => [
+        { type: 'processPhoto', mediaId: snapshot.id },
+        { type: 'fanOutPost', postId: snapshot.get('postId') },
+      ]);
+      await Promise.allSettled(tasks.map((task) => runTask(backend.services, task)));
+      await backend.runDueTasks();
+    },
+  };
+}
+
+/** Does what the user and the periodic job would: presses Retry, and requeues items whose task was lost. */
+async function recoverQueue(page, backend) {
+  const retryButton = getButton(page, /^Retry/).first();
+  if (await retryButton.isVisible()) await retryButton.click({ timeout: 2000 }).catch(() => undefined);
+  backend.setTime(addHours(new Date(), 1));
+  await runTask(backend.services, { type: 'requeueOverdueMedia' });
+  backend.setTime(null);
+  await backend.runDueTasks();
+  return getButton(page, 'Open journal').isVisible();
+}
+
+test(`seed ${SEED}: ${FILE_COUNT} files each become ready once, whatever fails on the way`, async ({
+  page,
+  context,
+  backend,
+}, testInfo) => {
+  test.setTimeout(20 * 60_000);
+  const random = createRandom(SEED);
+  const { firestore, objectStore } = backend.services;
+  const [member, follower] = [await createMember(backend), await createMember(backend)];
+  await follower.api.follows.followAccount({ accountId: member.id });
+  await member.api.follows.followAccount({ accountId: follower.id });
+  const media = firestore.collection('media').where('ownerId', '==', member.id);
+  const files = await Promise.all(
+    Array.from({ length: FILE_COUNT }, (_, seed) => createJpeg({ width: 400 + seed, height: 300, seed })),
+  );
+  await signIn(page, member);
+  await composePost(page, await writeFixtureFiles(testInfo.outputPath(), files));
+  await submitPost(page);
+  await getButton(page, /^Uploads: /).click();
+
+  const faults = Object.entries(createFaults({ page, context, backend, media }));
+  for (let faultIndex = 0; faultIndex < FAULT_COUNT; faultIndex += 1) {
+    const [name, runFault] = faults[faultIndex] ?? random.pickItem(faults);
+    console.log(
+      `${name} at ${(await media.where('status', '==', 'ready').count().get()).data().count} ready`,
+    );
+    await runFault(random.pickItem([1000, 3000, 7000]));
+    await sleep(random.pickItem([300, 1500]));
+  }
+  await expect
+    .poll(() => recoverQueue(page, backend), { intervals: [5000], timeout: MAX_RECOVERY_MS })
+    .toBe(true);
+
+  const documents = (await media.orderBy('sortKey', 'desc').get()).docs.map((snapshot) => snapshot.data());
+  expect(documents.map(({ status }) => status)).toEqual(Array(FILE_COUNT).fill('ready'));
+  const storedHashes = [];
+  for (const { output } of documents)
+    storedHashes.push(computeSha256(await buffer(await objectStore.readObject(output.originalKey))));
+  expect(storedHashes).toEqual(files.map(computeSha256));
+  await expect
+    .poll(async () => (await follower.api.timeline.listPosts({})).items.map(({ mediaCount }) => mediaCount))
+    .toEqual([FILE_COUNT]);
+});
+
+test('unread counts equal a recount when every trigger is delivered twice', async ({ backend }) => {
+  const [sender, recipient] = [await createMember(backend), await createMember(backend)];
+  const { firestore } = backend.services;
+  const messages = firestore.collection(
+    `conversations/${getConversationId(sender.id, recipient.id)}/messages`,
+  );
+
+  // sendMessage runs the handler, and the emulator's trigger runs it again. Each message is also sent twice.
+  for (let index = 0; index < 40; index += 1)
+    await sendMessage(backend, sender, recipient, { text: 'Hello', clientMessageId: `id-${index >> 1}` });
+
+  const readUnreadCount = async () =>
+    (await firestore.doc(`accounts/${recipient.id}/conversationSummaries/${sender.id}`).get()).get(
+      'unreadCount',
+    );
+  await expect.poll(async () => [(await messages.get()).size, await readUnreadCount()]).toEqual([20, 20]);
+});
