@@ -113,6 +113,45 @@ service cloud.firestore {
       }
     }
 
+    // Mirrors canViewContent in domain/visibility, for content outside an album.
+    function canViewContent(content) {
+      let ownerPath = /databases/$(database)/documents/accounts/$(content.ownerId);
+      let relationshipPath = /databases/$(database)/documents/accounts/$(content.ownerId)/relationships/$(request.auth.uid);
+      let relationship = exists(relationshipPath)
+        ? get(relationshipPath).data
+        : { 'isFollower': false, 'isFollowee': false, 'isBlocked': false, 'circleIds': [] };
+      let audience = content.audience;
+      return isMember() && get(ownerPath).data.deletedAt == null && (
+        request.auth.uid == content.ownerId || (!relationship.isBlocked && (
+          audience.privacy == 'public'
+          || (audience.privacy == 'fans' && relationship.isFollower)
+          || (audience.privacy == 'friends' && relationship.isFollower && relationship.isFollowee)
+          || (audience.privacy == 'circle' && audience.circleIds.toSet()
+            .intersection(relationship.circleIds.toSet()).hasAny(get(ownerPath).data.activeCircleIds))
+          || (audience.privacy == 'individuals' && request.auth.uid in audience.accountIds)
+        ))
+      );
+    }
+
+    match /broadcasts/{broadcastId}/comments/{commentId} {
+      function getBroadcast() {
+        return get(/databases/$(database)/documents/broadcasts/$(broadcastId)).data;
+      }
+
+      // The limit of 300 characters counts an emoji once.
+      function isValidComment(comment) {
+        return comment.keys().hasOnly(['senderId', 'text', 'sentAt'])
+          && comment.senderId == request.auth.uid
+          && isText(comment.text, 600) && comment.text.size() > 0
+          && comment.sentAt == request.time;
+      }
+
+      allow read: if canViewContent(getBroadcast());
+      allow create: if canViewContent(getBroadcast())
+        && getBroadcast().state == 'live'
+        && isValidComment(request.resource.data);
+    }
+
     match /media/{mediaId} {
       allow read: if isAccount(resource.data.ownerId);
     }

@@ -14,6 +14,7 @@ const PORT_OFFSETS = {
   objectStore: 18,
   readiness: 19,
   push: 20,
+  liveRelay: 21,
 };
 
 export type DevPorts = Record<keyof typeof PORT_OFFSETS, number>;

@@ -6,6 +6,7 @@ import { LOOPBACK_HOST } from './addresses';
 import { getTestEmail, TEST_PASSWORD } from './backend/members';
 import { startTaskTimers } from './functions/taskTimers';
 import { DEFAULT_BASE_PORT, getBasePort, getDevInstance, type DevInstance } from './instance';
+import { startRelayServer } from './live/relayServer';
 import { copyCanvasKit } from './processes/copyCanvasKit';
 import { setEmulatorVariables, startEmulators } from './processes/emulators';
 import { buildPreviewBundle, startMetro } from './processes/metro';
@@ -65,6 +66,7 @@ async function main(): Promise<void> {
   console.log('Starting the emulators and Metro...');
   stopFunctions.push(await watchFunctions(instance));
   await startObjectServer(instance.objectDirectory, listenHost, instance.ports.objectStore);
+  await startRelayServer(instance, listenHost);
   await startPushServer(instance.stateDirectory, listenHost, instance.ports.push);
   const emulators = await startEmulators(instance, {
     emulatorNames: ['auth', 'firestore', 'functions'],

@@ -68,3 +68,17 @@ export const COMMENT_PAGE_SIZE = 30;
 export const MESSAGE_PAGE_SIZE = 40;
 export const NOTIFICATION_PAGE_SIZE = 20;
 export const MAX_BADGE_COUNT = 9;
+
+export const MAX_EVENT_TITLE_LENGTH = 100;
+export const MAX_EVENT_DESCRIPTION_LENGTH = 2200;
+export const MIN_TOUR_STOPS = 2;
+export const MAX_EVENT_STOPS = 200;
+export const EVENT_PAGE_SIZE = 20;
+
+export const MAX_BROADCAST_TITLE_LENGTH = 80;
+export const MAX_BROADCAST_HOURS = 2;
+export const MAX_LIVE_COMMENT_LENGTH = 300;
+export const BROADCAST_TIMEOUT_SEC = 60;
+export const STREAM_TOKEN_LIFETIME_SEC = 60;
+/** Leaves the periodic job an hour to delete a recording within 24 hours. */
+export const BROADCAST_RETENTION_HOURS = 23;

@@ -32,6 +32,12 @@ const SERVER_DOCUMENTS = [
   ['blocks/owner_other', []],
   ['circleMembers/circle_other', []],
   ['circles/circle', []],
+  ['accounts/owner/liveState/latest', []],
+  ['broadcasts/broadcast', []],
+  ['broadcasts/broadcast/participants/owner', []],
+  ['events/event', []],
+  ['rsvps/event_owner', []],
+
   ['deletedAccounts/gone', []],
   ['followRequests/other_owner', []],
   ['follows/owner_other', []],

@@ -7,6 +7,7 @@ import { RecordingPushSender } from '@/dev/push/RecordingPushSender';
 import { LocalObjectStore } from '@/dev/storage/LocalObjectStore';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 import type { TaskScheduler } from '@/functions/src/services/interfaces/TaskScheduler';
+import { RelayLiveGateway } from '../live/RelayLiveGateway';
 
 export function createAdminApp(projectId: string): App {
   // Without `serviceAccountId`, enqueueing a task asks the cloud metadata server for one.
@@ -24,6 +25,7 @@ export function createDevServices(
   return {
     auth: getAuth(adminApp),
     firestore: getFirestore(adminApp),
+    liveGateway: new RelayLiveGateway(instance),
     objectStore: new LocalObjectStore(instance.objectDirectory, instance.objectStoreUrl),
     pushSender: new RecordingPushSender(instance.stateDirectory),
     taskScheduler,

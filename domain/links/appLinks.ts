@@ -17,3 +17,11 @@ export function getCommentsLink(mediaId: string): string {
 export function getConversationLink(accountId: string): string {
   return `${LINK_PREFIX}messages/${accountId}`;
 }
+
+export function getEventLink(eventId: string): string {
+  return `${LINK_PREFIX}events/${eventId}`;
+}
+
+export function getBroadcastLink(broadcastId: string): string {
+  return `${LINK_PREFIX}live/${broadcastId}`;
+}

@@ -20,7 +20,7 @@ export function isRecordingKind(kind: MediaKind): kind is 'video' | 'audio' {
   return kind === 'video' || kind === 'audio';
 }
 
-export const mediaPurposeSchema = z.enum(['post', 'avatar', 'attachment']);
+export const mediaPurposeSchema = z.enum(['post', 'avatar', 'attachment', 'eventCover']);
 export type MediaPurpose = z.infer<typeof mediaPurposeSchema>;
 
 export type MediaStatus = 'uploading' | 'processing' | 'ready' | 'failed';

@@ -9,6 +9,8 @@ export const NOTIFICATION_CATEGORIES = {
   likes: 'Likes',
   shares: 'Shares with your circles',
   posts: 'Posts for you or your circles',
+  events: 'Events',
+  broadcasts: 'Live broadcasts',
 } as const;
 export type NotificationCategory = keyof typeof NOTIFICATION_CATEGORIES;
 
@@ -21,6 +23,10 @@ export const NOTIFICATION_TYPES = {
   like: { category: 'likes', text: 'liked your post' },
   share: { category: 'shares', text: 'shared a post with you' },
   post: { category: 'posts', text: 'posted something for you' },
+  event: { category: 'events', text: 'announced an event' },
+  eventChanged: { category: 'events', text: 'changed an event you responded to' },
+  eventCancelled: { category: 'events', text: 'cancelled an event you responded to' },
+  broadcast: { category: 'broadcasts', text: 'went live' },
 } satisfies Record<string, { category: NotificationCategory; text: string }>;
 export type NotificationType = keyof typeof NOTIFICATION_TYPES;
 

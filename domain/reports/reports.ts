@@ -20,6 +20,8 @@ export const reportTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('media'), id: idSchema }),
   z.object({ type: z.literal('comment'), id: idSchema, mediaId: idSchema }),
   z.object({ type: z.literal('message'), id: idSchema, senderId: idSchema }),
+  z.object({ type: z.literal('event'), id: idSchema }),
+  z.object({ type: z.literal('broadcast'), id: idSchema }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 

@@ -1,10 +1,15 @@
 import { z } from 'zod';
 import type { PushGatewayConfig } from './services/implementations/HttpPushSender';
+import type { MediaServerConfig } from './services/implementations/MediaMtxLiveGateway';
 import type { S3Config } from './services/implementations/S3ObjectStore';
 import { parseEnvironment } from '@/domain/parseEnvironment';
 
 /** The variables that Secret Manager supplies. */
-export const SECRET_NAMES = ['OBJECT_STORE_SECRET_ACCESS_KEY', 'PUSH_GATEWAY_ACCESS_TOKEN'];
+export const SECRET_NAMES = [
+  'LIVE_CONTROL_TOKEN',
+  'OBJECT_STORE_SECRET_ACCESS_KEY',
+  'PUSH_GATEWAY_ACCESS_TOKEN',
+];
 
 const objectStoreSchema = z.object({
   OBJECT_STORE_ENDPOINT: z.url({ protocol: /^https?$/ }),
@@ -18,6 +23,15 @@ const pushGatewaySchema = z.object({
   PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }),
   PUSH_GATEWAY_ACCESS_TOKEN: z.string().min(1),
   PUSH_IOS_TOPIC: z.string().min(1),
+});
+
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
+
+const mediaServerSchema = z.object({
+  LIVE_STREAM_URL: baseUrlSchema,
+  LIVE_CONTROL_URL: baseUrlSchema,
+  LIVE_PLAYBACK_URL: baseUrlSchema,
+  LIVE_CONTROL_TOKEN: z.string().min(32),
 });
 
 type Variables = Record<string, string | undefined>;
@@ -42,11 +56,26 @@ function readPushGatewayConfig(variables: Variables): PushGatewayConfig {
   };
 }
 
+export function readMediaServerConfig(variables: Variables): MediaServerConfig {
+  const environment = parseEnvironment(mediaServerSchema, variables);
+  return {
+    streamUrl: environment.LIVE_STREAM_URL,
+    controlUrl: environment.LIVE_CONTROL_URL,
+    playbackUrl: environment.LIVE_PLAYBACK_URL,
+    controlToken: environment.LIVE_CONTROL_TOKEN,
+  };
+}
+
 export interface ServerConfig {
+  mediaServer: MediaServerConfig;
   pushGateway: PushGatewayConfig;
   objectStore: S3Config;
 }
 
 export function readServerConfig(variables: Variables): ServerConfig {
-  return { objectStore: readObjectStoreConfig(variables), pushGateway: readPushGatewayConfig(variables) };
+  return {
+    objectStore: readObjectStoreConfig(variables),
+    pushGateway: readPushGatewayConfig(variables),
+    mediaServer: readMediaServerConfig(variables),
+  };
 }

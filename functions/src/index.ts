@@ -5,6 +5,7 @@ import { readServerConfig, SECRET_NAMES } from './config';
 import { createFunctions } from './createFunctions';
 import { FirebaseTaskScheduler } from './services/implementations/FirebaseTaskScheduler';
 import { HttpPushSender } from './services/implementations/HttpPushSender';
+import { MediaMtxLiveGateway } from './services/implementations/MediaMtxLiveGateway';
 import { S3ObjectStore } from './services/implementations/S3ObjectStore';
 
 const firebaseApp = initializeApp();
@@ -16,6 +17,7 @@ export = createFunctions({
     return {
       auth: getAuth(firebaseApp),
       firestore: getFirestore(firebaseApp),
+      liveGateway: new MediaMtxLiveGateway(config.mediaServer),
       objectStore: new S3ObjectStore(config.objectStore),
       pushSender: new HttpPushSender(config.pushGateway),
       taskScheduler: new FirebaseTaskScheduler(firebaseApp),

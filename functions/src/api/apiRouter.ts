@@ -1,3 +1,5 @@
+import { eventsRouter } from '../events/eventsRouter';
+import { liveRouter } from '../live/liveRouter';
 import { createRouter } from './trpc';
 import { accountsRouter } from '@/functions/src/accounts/accountsRouter';
 import { albumsRouter } from '@/functions/src/albums/albumsRouter';
@@ -23,7 +25,9 @@ export const apiRouter = createRouter({
   blocks: blocksRouter,
   circles: circlesRouter,
   engagement: engagementRouter,
+  events: eventsRouter,
   follows: followsRouter,
+  live: liveRouter,
   media: mediaRouter,
   multipart: multipartRouter,
   renditions: renditionsRouter,

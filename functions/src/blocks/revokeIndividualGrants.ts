@@ -1,4 +1,7 @@
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { getEvents, getRsvps } from '../events/eventDocuments';
+import { deleteQueryResults } from '../firestore/deleteQueryResults';
+import { getBroadcasts } from '../live/broadcastDocuments';
 import { getBlockRef, type BlockPair } from './blockDocuments';
 import type { AccountPair } from '@/functions/src/access/relationships';
 import { getAccountSettingsRef } from '@/functions/src/accounts/accountDocuments';
@@ -40,6 +43,23 @@ async function revokeAlbumGrants(
   }
 }
 
+async function revokeEventAndBroadcastGrants(
+  firestore: Firestore,
+  { ownerId, viewerId }: AccountPair,
+): Promise<void> {
+  for (const collection of [getEvents(firestore), getBroadcasts(firestore)]) {
+    const { docs } = await collection
+      .where('ownerId', '==', ownerId)
+      .where('audience.accountIds', 'array-contains', viewerId)
+      .select()
+      .get();
+    for (const { ref } of docs) await ref.update({ 'audience.accountIds': FieldValue.arrayRemove(viewerId) });
+  }
+  await deleteQueryResults(
+    getRsvps(firestore).where('hostId', '==', ownerId).where('accountId', '==', viewerId),
+  );
+}
+
 async function revokeDefaultGrant(firestore: Firestore, { ownerId, viewerId }: AccountPair): Promise<void> {
   const settings = await getAccountSettingsRef(firestore, ownerId).get();
   if (settings.data()?.defaultAudience.accountIds.includes(viewerId))
@@ -59,6 +79,7 @@ export async function revokeIndividualGrants(services: ServerServices, block: Bl
   ]) {
     await revokeAlbumGrants(services, pair);
     await revokeMediaGrants(services.firestore, pair);
+    await revokeEventAndBroadcastGrants(services.firestore, pair);
     await revokeDefaultGrant(services.firestore, pair);
   }
 }

@@ -10,6 +10,9 @@ export type Notification = { actorId: string } & (
   | { type: 'like' | 'share'; mediaId: string }
   | { type: 'comment'; mediaId: string; commentId: string }
   | { type: 'post'; postId: string }
+  | { type: 'event'; eventId: string }
+  | { type: 'eventChanged' | 'eventCancelled'; eventId: string; revision: number }
+  | { type: 'broadcast'; broadcastId: string }
 );
 
 export type NotificationDocument = Notification & CreationFields;

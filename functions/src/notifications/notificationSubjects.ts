@@ -1,5 +1,14 @@
+import { readVisibleEvent } from '../events/eventViews';
+import { readVisibleBroadcast } from '../live/broadcastViews';
 import type { Notification } from './notificationDocuments';
-import { FOLLOW_REQUESTS_LINK, getCommentsLink, getJournalLink, getMediaLink } from '@/domain/links/appLinks';
+import {
+  FOLLOW_REQUESTS_LINK,
+  getBroadcastLink,
+  getCommentsLink,
+  getEventLink,
+  getJournalLink,
+  getMediaLink,
+} from '@/domain/links/appLinks';
 import type { MediaView } from '@/domain/media/mediaViews';
 import type { NotificationSubject } from '@/domain/notifications/notifications';
 import type { AccessReader, OwnerAccess } from '@/functions/src/access/AccessReader';
@@ -44,6 +53,16 @@ export async function readNotificationSubject(
         reader.readDocument(getComments(firestore, mediaId).doc(commentId)),
       ]);
       return subject && comment ? { ...subject, link: getCommentsLink(mediaId), detail: comment.text } : null;
+    }
+    case 'event':
+    case 'eventChanged':
+    case 'eventCancelled': {
+      const event = await readVisibleEvent(reader, notification.eventId);
+      return event && { link: getEventLink(event.id), detail: event.title };
+    }
+    case 'broadcast': {
+      const broadcast = await readVisibleBroadcast(reader, notification.broadcastId);
+      return broadcast && { link: getBroadcastLink(broadcast.id), detail: broadcast.title };
     }
     case 'post':
       return createMediaSubject(

@@ -5,6 +5,8 @@ import { getComments } from '@/functions/src/engagement/engagementDocuments';
 import { requireListedMedia } from '@/functions/src/engagement/readEngagement';
 import { readMediaWithOwner } from '@/functions/src/media/readMediaWithOwner';
 import { getMessages } from '@/functions/src/messages/conversationDocuments';
+import { readCoverMedia, readVisibleEvent } from '../events/eventViews';
+import { readVisibleBroadcast } from '../live/broadcastViews';
 
 /** What the reporter saw. */
 export interface Evidence {
@@ -40,6 +42,20 @@ export async function readEvidence(reader: AccessReader, target: ReportTarget): 
       await requireListedMedia(reader, target.mediaId);
       const comment = await reader.readDocument(getComments(firestore, target.mediaId).doc(target.id));
       return comment ? { reportedAccountId: comment.authorId, text: comment.text, fileKey: null } : null;
+    }
+    case 'event': {
+      const event = await readVisibleEvent(reader, target.id);
+      if (!event) return null;
+      const cover = await readCoverMedia(reader.services, event);
+      return {
+        reportedAccountId: event.ownerId,
+        text: [event.title, event.description].join('\n'),
+        fileKey: cover?.output?.renditions.display.key ?? null,
+      };
+    }
+    case 'broadcast': {
+      const broadcast = await readVisibleBroadcast(reader, target.id);
+      return broadcast && { reportedAccountId: broadcast.ownerId, text: broadcast.title, fileKey: null };
     }
     case 'message': {
       const message = await reader.readDocument(

@@ -6,6 +6,17 @@ import type { NotificationTask } from '@/functions/src/notifications/notificatio
 import type { SearchTask } from '@/functions/src/search/indexAccount';
 import type { ShareTask } from '@/functions/src/shares/shareTasks';
 import type { TimelineTask } from '@/functions/src/timeline/timelineTasks';
+import type { EventTask } from '../events/eventTasks';
+import type { LiveTask } from '../live/liveTasks';
 
 export type Task =
-  AlbumTask | BlockTask | CircleTask | MediaTask | NotificationTask | SearchTask | ShareTask | TimelineTask;
+  | AlbumTask
+  | BlockTask
+  | CircleTask
+  | EventTask
+  | LiveTask
+  | MediaTask
+  | NotificationTask
+  | SearchTask
+  | ShareTask
+  | TimelineTask;

@@ -1,3 +1,5 @@
+import { eventTaskHandlers } from '../events/eventTasks';
+import { liveTaskHandlers } from '../live/liveTasks';
 import type { Task } from './Task';
 import type { TaskHandlers } from './TaskHandlers';
 import { albumTaskHandlers } from '@/functions/src/albums/albumTasks';
@@ -14,6 +16,8 @@ const TASK_HANDLERS: TaskHandlers<Task> = {
   ...albumTaskHandlers,
   ...blockTaskHandlers,
   ...circleTaskHandlers,
+  ...eventTaskHandlers,
+  ...liveTaskHandlers,
   ...mediaTaskHandlers,
   ...notificationTaskHandlers,
   ...searchTaskHandlers,

@@ -30,6 +30,6 @@ export const TASK_QUEUES = {
 } satisfies Record<string, TaskQueueOptions>;
 
 export function getQueueName(task: Task): keyof typeof TASK_QUEUES {
-  if (task.type === 'processRecording') return 'recordingQueue';
+  if (task.type === 'processRecording' || task.type === 'saveRecording') return 'recordingQueue';
   return task.type === 'processPhoto' ? 'photoQueue' : 'backgroundQueue';
 }

@@ -65,7 +65,7 @@ function checkAttachmentAudience({ purpose, details: { audience, albumId } }: Ne
 }
 
 function checkUploadLimits({ purpose, kind, byteCount, editedByteCount }: NewUpload): void {
-  const isPhotoRequired = purpose === 'avatar' || editedByteCount !== null;
+  const isPhotoRequired = purpose === 'avatar' || purpose === 'eventCover' || editedByteCount !== null;
   const rejection =
     getByteCountRejection(byteCount, kind) ??
     (editedByteCount === null ? null : getByteCountRejection(editedByteCount, kind)) ??

@@ -1,0 +1,40 @@
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { EventValues, RsvpAnswer } from '@/domain/events/eventSchemas';
+import type { EventStop } from '@/domain/events/eventViews';
+import type { CreationFields } from '../firestore/createCreationFields';
+import { getCollection } from '../firestore/getCollection';
+
+export interface EventDocument extends EventValues, CreationFields {
+  id: string;
+  ownerId: string;
+  /** Ordered by start. */
+  stops: [EventStop, ...EventStop[]];
+  /** The latest end of any stop. */
+  endsAtMs: number;
+  isCancelled: boolean;
+  /** Counts the changes that respondents were told of. */
+  revision: number;
+}
+
+export interface RsvpDocument extends CreationFields {
+  eventId: string;
+  hostId: string;
+  accountId: string;
+  answer: RsvpAnswer;
+}
+
+export function getEvents(firestore: Firestore): CollectionReference<EventDocument> {
+  return getCollection(firestore, 'events');
+}
+
+export function getRsvps(firestore: Firestore): CollectionReference<RsvpDocument> {
+  return getCollection(firestore, 'rsvps');
+}
+
+export function getRsvpRef(
+  firestore: Firestore,
+  eventId: string,
+  accountId: string,
+): DocumentReference<RsvpDocument> {
+  return getRsvps(firestore).doc(`${eventId}_${accountId}`);
+}

@@ -1,0 +1,31 @@
+import { FieldPath } from 'firebase-admin/firestore';
+import type { Notification } from '../notifications/notificationDocuments';
+import { notifyAccounts } from '../notifications/notificationTasks';
+import type { TaskHandlers } from '../tasks/TaskHandlers';
+import { getRsvps } from './eventDocuments';
+
+const RESPONDENT_BATCH_SIZE = 100;
+
+export interface EventTask {
+  type: 'notifyRespondents';
+  notification: Extract<Notification, { revision: number }>;
+  afterRsvpId?: string;
+}
+
+export const eventTaskHandlers: TaskHandlers<EventTask> = {
+  async notifyRespondents(services, task) {
+    const { notification, afterRsvpId } = task;
+    const query = getRsvps(services.firestore)
+      .where('eventId', '==', notification.eventId)
+      .orderBy(FieldPath.documentId())
+      .limit(RESPONDENT_BATCH_SIZE);
+    const { docs } = await (afterRsvpId ? query.startAfter(afterRsvpId) : query).get();
+    await notifyAccounts(
+      services,
+      notification,
+      docs.map((snapshot) => snapshot.data().accountId),
+    );
+    const lastRsvp = docs[RESPONDENT_BATCH_SIZE - 1];
+    if (lastRsvp) await services.taskScheduler.enqueueTask({ ...task, afterRsvpId: lastRsvp.id });
+  },
+};

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { EVENT_LIST_NAMES, eventSchema, RSVP_ANSWERS } from '@/domain/events/eventSchemas';
+import { idSchema } from '@/domain/identifiers';
+import { cursorSchema } from '@/domain/pagination';
+import { previewViewerSchema } from '@/domain/visibility/previewViewer';
+import { AccessReader } from '../access/AccessReader';
+import { createProfileReader } from '../access/createProfileReader';
+import { listRelatedAccounts } from '../accounts/listRelatedAccounts';
+import { createRouter, memberProcedure } from '../api/trpc';
+import { getRsvps } from './eventDocuments';
+import { readEventView } from './eventViews';
+import { createEventPage, readHostedEvents, readListEvents } from './listEvents';
+import { cancelEvent, deleteEvent, requireOwnEvent, saveEvent, setRsvp } from './writeEvents';
+
+const eventInputSchema = z.object({ eventId: idSchema });
+
+export const eventsRouter = createRouter({
+  listEvents: memberProcedure
+    .input(z.object({ listName: z.enum(EVENT_LIST_NAMES), cursor: cursorSchema }))
+    .query(async ({ ctx, input }) => {
+      const reader = new AccessReader(ctx.services, ctx.callerId);
+      return createEventPage(reader, await readListEvents(reader, input.listName), input.cursor);
+    }),
+
+  listHostEvents: memberProcedure
+    .input(z.object({ hostId: idSchema, viewAs: previewViewerSchema.optional(), cursor: cursorSchema }))
+    .query(async ({ ctx, input: { hostId, viewAs, cursor } }) => {
+      const reader = await createProfileReader(ctx, viewAs);
+      await reader.requireOwnerAccess(hostId);
+      return createEventPage(reader, await readHostedEvents(reader, hostId), cursor);
+    }),
+
+  getEvent: memberProcedure
+    .input(eventInputSchema)
+    .query(({ ctx, input }) => readEventView(new AccessReader(ctx.services, ctx.callerId), input.eventId)),
+
+  listRespondents: memberProcedure
+    .input(eventInputSchema.extend({ answer: z.enum(RSVP_ANSWERS), cursor: cursorSchema }))
+    .query(async ({ ctx, input: { eventId, answer, cursor } }) => {
+      await requireOwnEvent(ctx.services, ctx.callerId, eventId);
+      const query = getRsvps(ctx.services.firestore)
+        .where('eventId', '==', eventId)
+        .where('answer', '==', answer);
+      return listRelatedAccounts(ctx, query, ({ accountId }) => accountId, cursor);
+    }),
+
+  saveEvent: memberProcedure
+    .input(eventInputSchema.extend({ values: eventSchema }))
+    .mutation(async ({ ctx: { services, callerId }, input: { eventId, values } }) => {
+      await new AccessReader(services, callerId).requireOwnerAccess(callerId);
+      await saveEvent(services, callerId, eventId, values);
+    }),
+
+  cancelEvent: memberProcedure
+    .input(eventInputSchema)
+    .mutation(async ({ ctx, input }) =>
+      cancelEvent(ctx.services, await requireOwnEvent(ctx.services, ctx.callerId, input.eventId)),
+    ),
+
+  deleteEvent: memberProcedure
+    .input(eventInputSchema)
+    .mutation(async ({ ctx, input }) =>
+      deleteEvent(ctx.services, await requireOwnEvent(ctx.services, ctx.callerId, input.eventId)),
+    ),
+
+  setRsvp: memberProcedure
+    .input(eventInputSchema.extend({ answer: z.enum(RSVP_ANSWERS).nullable() }))
+    .mutation(({ ctx, input }) => setRsvp(ctx.services, ctx.callerId, input.eventId, input.answer)),
+});
