@@ -25,7 +25,7 @@ function decodeImage(bytes) {
 
 /** An image of equal vertical bands. */
 export function createBandedImage(colors, width = 400, height = 200) {
-  const draw = (canvas) =>
+  const drawBands = (canvas) =>
     colors.forEach((color, index) => {
       const paint = Skia.Paint();
       paint.setColor(Skia.Color(color));
@@ -34,7 +34,7 @@ export function createBandedImage(colors, width = 400, height = 200) {
         paint,
       );
     });
-  return decodeImage(encodeDrawing({ width, height, draw }, 'png'));
+  return decodeImage(encodeDrawing({ width, height, draw: drawBands }, 'png'));
 }
 
 /** Exports a drawing and decodes the file. Positions and bounds are fractions of its size. */

@@ -26,13 +26,13 @@ function advanceSeconds(seconds) {
   return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
 
-async function press(name, role = 'button') {
+async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceSeconds(0);
 }
 
 async function selectMode(modeName) {
-  await press(modeName, 'tab');
+  await pressControl(modeName, 'tab');
   for (const frame of screen.queryAllByTestId('fitted-frame'))
     fireEvent(frame, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
 }
@@ -47,7 +47,7 @@ async function renderCapture(modeName) {
 
 async function startRecording(modeName) {
   await renderCapture(modeName);
-  await press(`Record ${modeName.toLowerCase()}`);
+  await pressControl(`Record ${modeName.toLowerCase()}`);
 }
 
 function changeAppState(state) {
@@ -129,7 +129,7 @@ test('a stop that comes before the camera has started still ends the recording',
   device.startDelayMs = 700;
   await startRecording('Video');
 
-  await press('Stop recording');
+  await pressControl('Stop recording');
   await advanceSeconds(1);
 
   expect(readOutcome().routeName).toBe('Compose');
@@ -166,7 +166,7 @@ test('takes a photo to the editor although the microphone is refused', async () 
   device.refusedPermissions = ['microphone'];
   await renderCapture('Photo');
 
-  await press('Take photo');
+  await pressControl('Take photo');
 
   expect(readOutcome()).toEqual({ routeName: 'Editor', items: [['photo', null]] });
 });
@@ -186,8 +186,8 @@ test.each([
   [10, ['Timer, off', 'Timer, 3 seconds']],
 ])('takes the photo after a countdown of %d seconds', async (timerSec, buttonNames) => {
   await renderCapture('Photo');
-  for (const name of buttonNames) await press(name);
-  await press('Take photo');
+  for (const name of buttonNames) await pressControl(name);
+  await pressControl('Take photo');
 
   await advanceSeconds(timerSec - 0.1);
   const shotCountBefore = device.shotCount;
@@ -198,10 +198,10 @@ test.each([
 
 test('cancelling the countdown takes no photo', async () => {
   await renderCapture('Photo');
-  await press('Timer, off');
-  await press('Take photo');
+  await pressControl('Timer, off');
+  await pressControl('Take photo');
 
-  await press('Cancel');
+  await pressControl('Cancel');
   await advanceSeconds(5);
 
   expect(device.shotCount).toBe(0);
@@ -214,7 +214,7 @@ test.each([
 ])('in %s mode, "%s" sets %p', async (modeName, buttonName, expectedProps) => {
   await renderCapture(modeName);
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(device.camera.props).toMatchObject(expectedProps);
 });
