@@ -7,6 +7,7 @@ import { createElement } from 'react';
 import { App } from '@/app/App';
 import { readAppConfig } from '@/config/appConfig';
 import { createDeviceServices } from '@/services/implementations/createDeviceServices';
+import { webRtcLiveService } from '@/services/implementations/webRtcLiveService';
 import type { AppServices } from '@/services/interfaces/AppServices';
 
 const config = readAppConfig();
@@ -16,6 +17,7 @@ const services: AppServices = {
   auth: initializeAuth(firebaseApp, { persistence: getReactNativePersistence(AsyncStorage) }),
   firestore: getFirestore(firebaseApp),
   apiUrl: config.apiUrl,
+  liveService: webRtcLiveService,
   ...createDeviceServices(),
 };
 

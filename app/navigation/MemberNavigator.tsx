@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { EventEditorScreen } from '@/app/events/EventEditorScreen';
+import { EventScreen } from '@/app/events/EventScreen';
+import { RespondentsScreen } from '@/app/events/RespondentsScreen';
+import { BroadcastScreen } from '@/app/live/BroadcastScreen';
+import { GoLiveScreen } from '@/app/live/GoLiveScreen';
 import { TabNavigator } from './TabNavigator';
 import type { MemberRoutes } from './routes';
 import { AlbumEditorScreen } from '@/app/albums/AlbumEditorScreen';
@@ -49,6 +54,9 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="EditMedia" component={EditMediaScreen} />
       <Stack.Screen name="Comments" component={CommentsScreen} getId={({ params }) => params.mediaId} />
       <Stack.Screen name="Likers" component={LikersScreen} />
+      <Stack.Screen name="Event" component={EventScreen} getId={({ params }) => params.eventId} />
+      <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+      <Stack.Screen name="Respondents" component={RespondentsScreen} />
       <Stack.Screen name="Activity" component={ActivityScreen} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen
@@ -62,6 +70,12 @@ export function MemberNavigator(): ReactElement {
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
         <Stack.Screen name="Capture" component={CaptureScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="GoLive" component={GoLiveScreen} />
+        <Stack.Screen
+          name="Broadcast"
+          component={BroadcastScreen}
+          getId={({ params }) => params.broadcastId}
+        />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Compose" component={ComposeScreen} />
       </Stack.Group>

@@ -11,6 +11,7 @@ import { RADII, SIZES, SPACING } from '@/lib/theme/metrics';
 const TAB_ICONS: Record<keyof TabRoutes, { icon: IconName; selectedIcon: IconName }> = {
   Timeline: { icon: 'home-outline', selectedIcon: 'home' },
   Search: { icon: 'search-outline', selectedIcon: 'search' },
+  Events: { icon: 'calendar-outline', selectedIcon: 'calendar' },
   Journal: { icon: 'person-outline', selectedIcon: 'person' },
 };
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { EventsScreen } from '@/app/tabs/EventsScreen';
 import { TabBar } from './TabBar';
 import type { TabRoutes } from './routes';
 import { JournalScreen } from '@/app/tabs/JournalScreen';
@@ -15,6 +16,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Timeline" component={TimelineScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Events" component={EventsScreen} />
       <Tab.Screen name="Journal" component={JournalScreen} />
     </Tab.Navigator>
   );

@@ -10,12 +10,14 @@ export const LINKING: LinkingOptions<MemberRoutes> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Timeline: '', Search: 'search', Journal: 'journal' } },
+      Tabs: { screens: { Timeline: '', Search: 'search', Events: 'events', Journal: 'journal' } },
       Profile: 'journal/:handle',
       Media: 'media/:mediaId',
       Album: 'albums/:albumId',
       Comments: 'comments/:mediaId',
       Follows: 'fans/:listName?',
+      Event: 'events/:eventId',
+      Broadcast: 'live/:broadcastId',
       Activity: 'activity',
       Inbox: 'messages',
       Conversation: 'messages/:accountId',

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
 import type { AlbumView } from '@/domain/albums/albumViews';
+import type { EventView } from '@/domain/events/eventViews';
 import type { MediaView } from '@/domain/media/mediaViews';
 import type { ReportTarget } from '@/domain/reports/reports';
 import type { PreviewViewer } from '@/domain/visibility/previewViewer';
@@ -19,6 +20,7 @@ export type AuthRoutes = {
 export type TabRoutes = {
   Timeline: undefined;
   Search: undefined;
+  Events: undefined;
   Journal: undefined;
 };
 
@@ -49,6 +51,12 @@ export type MemberRoutes = {
   Likers: { mediaId: string };
   /** `account` made the reported content. */
   Report: { target: ReportTarget; account: AccountSummary };
+  Event: { eventId: string };
+  /** Without `event`, it creates one. */
+  EventEditor: { event?: EventView };
+  Respondents: { eventId: string };
+  GoLive: undefined;
+  Broadcast: { broadcastId: string };
   Activity: undefined;
   Inbox: undefined;
   Conversation: { accountId: string };

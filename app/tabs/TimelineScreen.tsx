@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { LiveRow } from '@/components/live/LiveRow';
 import { TimelineActions } from '@/components/timeline/TimelineActions';
 import { TimelineCard } from '@/components/timeline/TimelineCard';
 import { TimelineSkeleton } from '@/components/timeline/TimelineSkeleton';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/ScreenHeader';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { UploadBanner } from '@/components/uploads/UploadBanner';
+import { useInvalidateBroadcasts } from '@/hooks/live/useBroadcastMutations';
 import { useTimelineQuery } from '@/hooks/timeline/useTimelineQuery';
 
 export function TimelineScreen(): ReactElement {
@@ -21,6 +23,8 @@ export function TimelineScreen(): ReactElement {
       <PagedList
         pagedQuery={timelineQuery}
         rows={timelineQuery.items}
+        header={<LiveRow />}
+        onRefresh={useInvalidateBroadcasts()}
         keyExtractor={(post) => post.id}
         renderItem={({ item }) => <TimelineCard post={item} />}
         loadingView={<TimelineSkeleton />}

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { LiveMode } from '@/components/live/LiveMode';
 import { AudioMode } from './AudioMode';
 import { PhotoMode } from './PhotoMode';
 import { VideoMode } from './VideoMode';
@@ -23,4 +24,5 @@ export const CAPTURE_MODES: [CaptureMode, ...CaptureMode[]] = [
   { label: 'Video', permissions: ['camera', 'microphone'], Content: VideoMode },
   { label: 'Audio', permissions: ['microphone'], Content: AudioMode, pickFiles: pickAudioFiles },
   { label: 'Booth', permissions: ['camera'], Content: BoothMode },
+  { label: 'Live', permissions: ['camera', 'microphone'], Content: LiveMode },
 ];

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { HostEventList } from '@/components/events/HostEventList';
 import { ProfileActions } from './ProfileActions';
 import { ProfileHeader } from './ProfileHeader';
 import type { ProfileTabProps } from './ProfileTabProps';
@@ -9,12 +10,13 @@ import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import type { ProfileView } from '@/domain/accounts/accountViews';
 import { useSession } from '@/hooks/session/useSession';
 
-const TAB_LABELS = { journal: 'Journal', albums: 'Albums' };
+const TAB_LABELS = { journal: 'Journal', albums: 'Albums', events: 'Events' };
 type ProfileTab = keyof typeof TAB_LABELS;
 
 const TAB_LISTS: Record<ProfileTab, (props: ProfileTabProps) => ReactElement> = {
   journal: JournalList,
   albums: AlbumList,
+  events: HostEventList,
 };
 
 interface ProfileContentProps extends Pick<ProfileTabProps, 'viewAs' | 'onRefresh'> {

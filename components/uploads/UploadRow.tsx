@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import type { MediaPurpose } from '@/domain/media/mediaSchemas';
 import { useColors } from '@/hooks/ui/useTheme';
 import { useUploadState } from '@/hooks/uploads/useUploadState';
 import { formatMegabytes, formatNumber } from '@/lib/formatting/numbers';
@@ -14,6 +15,10 @@ import { getUploadByteCount } from '@/stores/uploads/localMedia';
 import type { UploadItem } from '@/stores/uploads/uploadRecords';
 
 const THUMBNAIL_SIZE = 56;
+const PURPOSE_TITLES: Partial<Record<MediaPurpose, string>> = {
+  avatar: 'Profile photo',
+  eventCover: 'Event cover',
+};
 
 function getStatusText(item: UploadItem, sentByteCount: number | undefined): string {
   if (item.failure) return item.failure.message;
@@ -31,10 +36,10 @@ interface UploadRowProps {
 export const UploadRow = memo(function UploadRow({ item, onRetry, onCancel }: UploadRowProps): ReactElement {
   const colors = useColors();
   const sentByteCount = useUploadState((state) => state.sentByteCounts.get(item.id));
-  const isAvatar = useUploadState((state) => state.posts.get(item.postId)?.purpose === 'avatar');
-  const title = isAvatar
-    ? 'Profile photo'
-    : `${MEDIA_KIND_TITLES[item.kind]} ${formatNumber(item.selectionIndex + 1)}`;
+  const purposeTitle = useUploadState(
+    (state) => PURPOSE_TITLES[state.posts.get(item.postId)?.purpose ?? 'post'],
+  );
+  const title = purposeTitle ?? `${MEDIA_KIND_TITLES[item.kind]} ${formatNumber(item.selectionIndex + 1)}`;
 
   return (
     <View testID="upload-row" style={styles.row}>

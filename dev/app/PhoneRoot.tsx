@@ -8,6 +8,7 @@ import { getDevAddresses } from '@/dev/addresses';
 import { createFakePushService } from '@/dev/app/createFakePushService';
 import { createDeviceServices } from '@/services/implementations/createDeviceServices';
 import type { AppServices } from '@/services/interfaces/AppServices';
+import { relayLiveService } from './relayLiveService';
 
 const [host = '', port] = (Constants.expoConfig?.hostUri ?? '').split(':');
 const addresses = getDevAddresses(host, Number(port));
@@ -15,6 +16,7 @@ const addresses = getDevAddresses(host, Number(port));
 const services: AppServices = {
   ...connectToEmulators(addresses, getReactNativePersistence(AsyncStorage)),
   ...createDeviceServices(),
+  liveService: relayLiveService,
   pushService: createFakePushService(addresses),
 };
 

@@ -1,4 +1,5 @@
 import { seedAccounts } from './seedAccounts';
+import { seedEvents } from './seedEvents';
 import { seedMediaKinds } from './seedMediaKinds';
 import { seedPosts } from './seedPosts';
 import { seedPrivacy } from './seedPrivacy';
@@ -23,6 +24,7 @@ export async function seedDatabase(instance: DevInstance): Promise<void> {
     await seedPrivacy(backend, members, posts);
     await backend.runDueTasks();
     await seedSocial(backend, members, posts);
+    await seedEvents(backend, members);
     await markerRef.set({ isComplete: true });
   } finally {
     await backend.close();

@@ -59,7 +59,8 @@ export function usePushHandling(): void {
 
   const handleOpen = useEffectEvent(({ link }: PushPayload) => openLink(link));
   const handleReceive = useEffectEvent(({ body, link }: PushPayload) => {
-    void queryClient.invalidateQueries(trpc.notifications.pathFilter());
+    for (const filter of [trpc.notifications.pathFilter(), trpc.events.pathFilter(), trpc.live.pathFilter()])
+      void queryClient.invalidateQueries(filter);
     const route = navigation.getState()?.routes.at(-1);
     const isConversationOpen =
       route?.name === 'Conversation' &&

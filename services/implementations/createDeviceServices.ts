@@ -1,3 +1,4 @@
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceFileUploader } from './deviceFileUploader';
 import { deviceLocationService } from './deviceLocationService';
@@ -10,6 +11,7 @@ import type { DeviceServices } from '@/services/interfaces/AppServices';
 
 export function createDeviceServices(): DeviceServices {
   return {
+    DateTimePicker: DeviceDateTimePicker,
     fileStore: deviceFileStore,
     fileUploader: deviceFileUploader,
     locationService: deviceLocationService,

@@ -1,6 +1,9 @@
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
+import type { ComponentType } from 'react';
+import type { DateTimePickerProps } from './DateTimePicker';
 import type { FileUploader } from './FileUploader';
+import type { LiveService } from './LiveService';
 import type { LocalFileStore } from './LocalFileStore';
 import type { LocationService } from './LocationService';
 import type { MediaSaver } from './MediaSaver';
@@ -16,6 +19,7 @@ export interface BackendServices {
 }
 
 export interface DeviceServices {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   fileStore: LocalFileStore;
   fileUploader: FileUploader;
   locationService: LocationService;
@@ -27,4 +31,6 @@ export interface DeviceServices {
 }
 
 /** Everything that an entry point hands to the app. */
-export interface AppServices extends BackendServices, DeviceServices {}
+export interface AppServices extends BackendServices, DeviceServices {
+  liveService: LiveService;
+}

@@ -53,6 +53,7 @@ export async function createAccountSession(
     await Promise.all([
       queryClient.invalidateQueries(trpc.media.pathFilter()),
       queryClient.invalidateQueries(trpc.albums.pathFilter()),
+      queryClient.invalidateQueries(trpc.events.pathFilter()),
       queryClient.invalidateQueries(trpc.accounts.pathFilter()),
     ]);
   }

@@ -1,5 +1,7 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { use, type ReactElement } from 'react';
+import { relayLiveService } from '../relayLiveService';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserFileStore } from './BrowserFileStore';
 import { browserFileUploader } from './browserFileUploader';
 import { browserLocationService } from './browserLocationService';
@@ -17,6 +19,8 @@ async function createBrowserServices(): Promise<AppServices> {
   const addresses = getDevAddresses(location.hostname, Number(location.port));
   return {
     ...connectToEmulators(addresses, browserLocalPersistence),
+    DateTimePicker: BrowserDateTimePicker,
+    liveService: relayLiveService,
     fileStore: await BrowserFileStore.open(),
     fileUploader: browserFileUploader,
     locationService: browserLocationService,

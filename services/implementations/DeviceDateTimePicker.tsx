@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { formatAsUtc, parseAsUtc } from '@/domain/events/localTimes';
+import type { DateTimePickerProps } from '@/services/interfaces/DateTimePicker';
+import NativeDateTimePicker from '@react-native-community/datetimepicker';
+
+/** The picker runs in UTC, which has no skipped hour, so the phone's own zone cannot shift what is entered. */
+export function DeviceDateTimePicker({
+  label,
+  mode,
+  localTime,
+  onChange,
+  onClose,
+}: DateTimePickerProps): ReactElement {
+  const isDialog = Platform.OS === 'android';
+  const inlineDisplay = mode === 'date' ? 'inline' : 'spinner';
+  return (
+    <NativeDateTimePicker
+      accessibilityLabel={label}
+      mode={mode}
+      display={isDialog ? 'default' : inlineDisplay}
+      timeZoneName="UTC"
+      value={new Date(parseAsUtc(localTime))}
+      onValueChange={(_, date) => {
+        if (isDialog) onClose();
+        onChange(formatAsUtc(date.getTime()));
+      }}
+      onDismiss={onClose}
+    />
+  );
+}
