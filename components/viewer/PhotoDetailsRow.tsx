@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { MediaView } from '@/domain/media/mediaViews';
@@ -27,7 +27,7 @@ export function PhotoDetailsRow({
   const styles = useStyles();
   if (!photoDetails && !ownerDetails?.capturedAt) return null;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+    <View style={styles.row}>
       {photoDetails &&
         listPhotoDetailLabels(photoDetails).map((label, index) => (
           <DetailPill key={index} label={label} isPrivate={ownerDetails?.isDetailsHidden} />
@@ -35,13 +35,20 @@ export function PhotoDetailsRow({
       {ownerDetails?.capturedAt && (
         <DetailPill label={`Taken ${formatCaptureTime(ownerDetails.capturedAt)}`} isPrivate />
       )}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
   pill: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
