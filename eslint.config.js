@@ -28,7 +28,7 @@ function restrictImports(directory, forbiddenDirectories) {
 module.exports = defineConfig([
   globalIgnores([
     '**/dist',
-    'functions/generated/*.js',
+    '*/generated/*.js',
     '**/.expo',
     '.ci/cache',
     'dev/.state',

@@ -93,8 +93,9 @@ test('signing out deletes the cached pages from the device', async ({ page, back
 
   await openTab(page, 'Journal');
   await getButton(page, 'More').click();
+  await getButton(page, 'Settings').click();
   await getButton(page, 'Sign out').click();
-  await getButton(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(getButton(page, 'Create account')).toBeVisible();
   await expect.poll(hasCache).toBe(false);

@@ -24,6 +24,8 @@ const SERVER_DOCUMENTS = [
   ['media/media/comments/comment', []],
   ['media/media/likes/owner', []],
   ['pushTokens/hash', []],
+  ['accounts/owner/rateLimits/search', []],
+  ['rateLimits/hash', []],
   ['reports/report', []],
   ['reposts/album_media', []],
   ['searchEntries/entry', []],

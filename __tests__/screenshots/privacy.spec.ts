@@ -109,6 +109,7 @@ test('empty states and blocks', async ({ page, backend }) => {
   await getButton(page, 'Account options').click();
   await captureAfterTap(page, 'Block', 'blocks/confirm');
   await getButton(page, 'Block').click();
-  await openTab(page, 'Journal');
-  await captureMenuScreen(page, 'Blocked accounts', 'blocks/list');
+  await expect(page.getByText(/ is blocked$/)).toBeVisible();
+  await page.goto('/settings');
+  await captureAfterTap(page, 'Blocked accounts', 'blocks/list');
 });

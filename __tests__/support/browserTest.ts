@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { listMissingIndexes } from './indexes';
 import { InProcessBackend } from '@/dev/backend/InProcessBackend';
 import { getTestEmail, TEST_PASSWORD } from '@/dev/backend/members';
 import { getBasePort, getDevInstance, TEST_BASE_PORT } from '@/dev/instance';
@@ -32,6 +33,7 @@ export const test = baseTest.extend({
       const backend = new InProcessBackend(instance);
       await provide(backend);
       await backend.close();
+      expect(await listMissingIndexes(instance.projectId)).toEqual([]);
     },
     { scope: 'worker' },
   ],

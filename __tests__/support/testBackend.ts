@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { createJpeg } from './images';
+import { listMissingIndexes } from './indexes';
 import { InProcessBackend } from '@/dev/backend/InProcessBackend';
 import * as members from '@/dev/backend/members';
 import { getDevInstance } from '@/dev/instance';
@@ -27,6 +28,7 @@ afterEach(() => {
 afterAll(async () => {
   await backend.close();
   await rm(stateDirectory, { recursive: true });
+  expect(await listMissingIndexes(backend.instance.projectId)).toEqual([]);
 });
 
 export function setStoreMode(mode) {

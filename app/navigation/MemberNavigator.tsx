@@ -1,10 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { EventEditorScreen } from '@/app/events/EventEditorScreen';
-import { EventScreen } from '@/app/events/EventScreen';
-import { RespondentsScreen } from '@/app/events/RespondentsScreen';
-import { BroadcastScreen } from '@/app/live/BroadcastScreen';
-import { GoLiveScreen } from '@/app/live/GoLiveScreen';
 import { TabNavigator } from './TabNavigator';
 import type { MemberRoutes } from './routes';
 import { AlbumEditorScreen } from '@/app/albums/AlbumEditorScreen';
@@ -18,7 +13,12 @@ import { ComposeScreen } from '@/app/create/ComposeScreen';
 import { EditorScreen } from '@/app/create/EditorScreen';
 import { CommentsScreen } from '@/app/engagement/CommentsScreen';
 import { LikersScreen } from '@/app/engagement/LikersScreen';
+import { EventEditorScreen } from '@/app/events/EventEditorScreen';
+import { EventScreen } from '@/app/events/EventScreen';
+import { RespondentsScreen } from '@/app/events/RespondentsScreen';
 import { FollowsScreen } from '@/app/follows/FollowsScreen';
+import { BroadcastScreen } from '@/app/live/BroadcastScreen';
+import { GoLiveScreen } from '@/app/live/GoLiveScreen';
 import { EditMediaScreen } from '@/app/mediaEdits/EditMediaScreen';
 import { RecentlyDeletedScreen } from '@/app/mediaEdits/RecentlyDeletedScreen';
 import { ConversationScreen } from '@/app/messages/ConversationScreen';
@@ -28,8 +28,12 @@ import { EditProfileScreen } from '@/app/profile/EditProfileScreen';
 import { ProfileScreen } from '@/app/profile/ProfileScreen';
 import { ViewAsScreen } from '@/app/profile/ViewAsScreen';
 import { ReportScreen } from '@/app/reports/ReportScreen';
+import { AboutScreen } from '@/app/settings/AboutScreen';
+import { ChangePasswordScreen } from '@/app/settings/ChangePasswordScreen';
 import { ContactPrivacyScreen } from '@/app/settings/ContactPrivacyScreen';
+import { DefaultAudienceScreen } from '@/app/settings/DefaultAudienceScreen';
 import { NotificationSettingsScreen } from '@/app/settings/NotificationSettingsScreen';
+import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { UploadsScreen } from '@/app/uploads/UploadsScreen';
 import { MediaScreen } from '@/app/viewer/MediaScreen';
 import { ViewerScreen } from '@/app/viewer/ViewerScreen';
@@ -64,6 +68,10 @@ export function MemberNavigator(): ReactElement {
         component={ConversationScreen}
         getId={({ params }) => params.accountId}
       />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="DefaultAudience" component={DefaultAudienceScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="ContactPrivacy" component={ContactPrivacyScreen} />
       <Stack.Screen name="Uploads" component={UploadsScreen} />

@@ -22,6 +22,7 @@ export const LINKING: LinkingOptions<MemberRoutes> = {
       Inbox: 'messages',
       Conversation: 'messages/:accountId',
       Compose: 'compose',
+      Settings: 'settings',
       Uploads: 'uploads',
     },
   },

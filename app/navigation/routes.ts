@@ -60,6 +60,10 @@ export type MemberRoutes = {
   Activity: undefined;
   Inbox: undefined;
   Conversation: { accountId: string };
+  Settings: undefined;
+  DefaultAudience: undefined;
+  ChangePassword: undefined;
+  About: undefined;
   NotificationSettings: undefined;
   ContactPrivacy: undefined;
 };

@@ -67,3 +67,9 @@ export const profileSchema = z.object({
   keywords: keywordsSchema,
 });
 export type ProfileValues = z.infer<typeof profileSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: signInSchema.shape.password,
+  newPassword: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;

@@ -67,6 +67,8 @@ export function readMediaServerConfig(variables: Variables): MediaServerConfig {
 }
 
 export interface ServerConfig {
+  /** The identity with which Cloud Tasks calls the task queues. */
+  taskServiceAccount: string;
   mediaServer: MediaServerConfig;
   pushGateway: PushGatewayConfig;
   objectStore: S3Config;
@@ -74,6 +76,8 @@ export interface ServerConfig {
 
 export function readServerConfig(variables: Variables): ServerConfig {
   return {
+    taskServiceAccount: parseEnvironment(z.object({ TASK_SERVICE_ACCOUNT: z.email() }), variables)
+      .TASK_SERVICE_ACCOUNT,
     objectStore: readObjectStoreConfig(variables),
     pushGateway: readPushGatewayConfig(variables),
     mediaServer: readMediaServerConfig(variables),

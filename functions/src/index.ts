@@ -8,12 +8,11 @@ import { HttpPushSender } from './services/implementations/HttpPushSender';
 import { MediaMtxLiveGateway } from './services/implementations/MediaMtxLiveGateway';
 import { S3ObjectStore } from './services/implementations/S3ObjectStore';
 
-const firebaseApp = initializeApp();
-
 export = createFunctions({
   secretNames: SECRET_NAMES,
   createServices: () => {
     const config = readServerConfig(process.env);
+    const firebaseApp = initializeApp({ serviceAccountId: config.taskServiceAccount });
     return {
       auth: getAuth(firebaseApp),
       firestore: getFirestore(firebaseApp),

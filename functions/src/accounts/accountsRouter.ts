@@ -12,6 +12,7 @@ import { AccessReader } from '@/functions/src/access/AccessReader';
 import { createNotFoundError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure, publicProcedure } from '@/functions/src/api/trpc';
 import { createCityView, requireCity } from '@/functions/src/cities/cityIndex';
+import { countSignUp } from '@/functions/src/rateLimits/countRequest';
 import { addKnownCity, indexAccount } from '@/functions/src/search/indexAccount';
 
 const handleInputSchema = z.object({ handle: handleSchema });
@@ -25,6 +26,7 @@ export const accountsRouter = createRouter({
   createAccount: memberProcedure
     .input(newAccountSchema.extend({ timeZone: timeZoneSchema.catch('UTC') }))
     .mutation(async ({ ctx, input }) => {
+      if (ctx.clientAddress) await countSignUp(ctx.services, ctx.clientAddress);
       await createAccount(ctx.services, ctx.callerId, input);
       await indexAccount(ctx.services, ctx.callerId);
     }),

@@ -16,6 +16,11 @@ async function getCallerId({ auth }: ServerServices, request: IncomingMessage): 
   }
 }
 
+/** Google's front end appends the peer's address. The entries before it are the client's own claim. */
+function getClientAddress({ headers, socket }: IncomingMessage): string {
+  return String(headers['x-forwarded-for'] ?? socket.remoteAddress).replace(/^.*,\s*/, '');
+}
+
 export function handleApiRequest(
   services: ServerServices,
   request: IncomingMessage & { path: string },
@@ -28,7 +33,11 @@ export function handleApiRequest(
     path: request.path.slice(1),
     // Queries arrive as POST, which keeps their input out of URLs and request logs.
     allowMethodOverride: true,
-    createContext: async () => ({ services, callerId: await getCallerId(services, request) }),
+    createContext: async () => ({
+      services,
+      callerId: await getCallerId(services, request),
+      clientAddress: getClientAddress(request),
+    }),
     onError: ({ error, path }) => {
       if (error.code === 'INTERNAL_SERVER_ERROR')
         logger.error(`procedure ${path} failed`, error.cause ?? error);

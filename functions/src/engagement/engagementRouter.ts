@@ -15,6 +15,7 @@ import { createCreationFields } from '@/functions/src/firestore/createCreationFi
 import { readPage } from '@/functions/src/firestore/readPage';
 import { requireOwnMedia, writeMedia } from '@/functions/src/media/writeMedia';
 import { enqueueNotification } from '@/functions/src/notifications/notificationTasks';
+import { countRequest } from '@/functions/src/rateLimits/countRequest';
 
 /** Refuses a `mediaId` that is hidden from the caller, and a caller without an account. */
 export const listedMediaProcedure = memberProcedure
@@ -92,6 +93,7 @@ export const engagementRouter = createRouter({
           userMessage: 'Comments are off for this post.',
         });
       }
+      await countRequest(services, callerId, 'comment');
       const commentRef = getComments(services.firestore, media.id).doc(commentId);
       await writeCountedDocument(commentRef, 'commentCount', {
         authorId: callerId,

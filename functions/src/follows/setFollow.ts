@@ -12,6 +12,7 @@ import { readRelationship, writeRelationship } from '@/functions/src/access/rela
 import { getAccounts } from '@/functions/src/accounts/accountDocuments';
 import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
 import { enqueueNotification } from '@/functions/src/notifications/notificationTasks';
+import { countRequest } from '@/functions/src/rateLimits/countRequest';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 import { syncTimeline } from '@/functions/src/timeline/syncTimeline';
 
@@ -53,6 +54,7 @@ export async function setFollow(
   }
   const reader = new AccessReader(services, followerId);
   await Promise.all([reader.requireOwnerAccess(followerId), reader.requireOwnerAccess(followeeId)]);
+  if (action === 'request') await countRequest(services, followerId, 'follow');
 
   const pair = { ownerId: followeeId, viewerId: followerId };
   const reversePair = { ownerId: followerId, viewerId: followeeId };

@@ -13,6 +13,7 @@ import { getAccountSettingsRef } from '@/functions/src/accounts/accountDocuments
 import { createAccountSummary, createProfileView } from '@/functions/src/accounts/accountViews';
 import { ApiError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
+import { countRequest } from '@/functions/src/rateLimits/countRequest';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 function isAllowedByPolicy(
@@ -69,6 +70,8 @@ export const messagesRouter = createRouter({
     }
     const memberIds = [callerId, recipient.ownerId].sort();
     const conversationRef = getConversations(firestore).doc(getConversationId(callerId, recipient.ownerId));
+    if ((await conversationRef.get()).exists) return;
+    await countRequest(services, callerId, 'conversation');
     await firestore.runTransaction(async (transaction) => {
       if ((await transaction.get(conversationRef)).exists) return;
       transaction.create(conversationRef, { memberIds, senderIds: [], lastMessageAt: null });

@@ -5,6 +5,7 @@ import { reportSchema } from '@/domain/reports/reports';
 import { AccessReader } from '@/functions/src/access/AccessReader';
 import { createNotFoundError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
+import { countRequest } from '@/functions/src/rateLimits/countRequest';
 
 export const reportsRouter = createRouter({
   /** Files a report in the moderation queue, with a snapshot and a copy of the file that outlast the content. */
@@ -22,6 +23,7 @@ export const reportsRouter = createRouter({
         .digest('hex');
       const reportRef = services.firestore.collection('reports').doc(reportId);
       if ((await reportRef.get()).exists) return;
+      await countRequest(services, callerId, 'report');
 
       const fileKey = evidence.fileKey && `reports/${reportId}/file`;
       if (evidence.fileKey && fileKey) await services.objectStore.copyObject(evidence.fileKey, fileKey);

@@ -7,6 +7,7 @@ import { AccessReader } from '@/functions/src/access/AccessReader';
 import { getAccounts } from '@/functions/src/accounts/accountDocuments';
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
 import { suggestCities } from '@/functions/src/cities/cityIndex';
+import { countRequest } from '@/functions/src/rateLimits/countRequest';
 
 export const searchRouter = createRouter({
   findAccounts: memberProcedure
@@ -16,7 +17,10 @@ export const searchRouter = createRouter({
         cursor: z.string().regex(SEARCH_CURSOR_PATTERN).nullish(),
       }),
     )
-    .query(({ ctx, input }) => findAccounts(new AccessReader(ctx.services, ctx.callerId), input)),
+    .query(async ({ ctx: { services, callerId }, input }) => {
+      await countRequest(services, callerId, 'search');
+      return findAccounts(new AccessReader(services, callerId), input);
+    }),
 
   suggestCities: memberProcedure
     .input(z.object({ text: z.string().max(MAX_SEARCH_LENGTH) }))

@@ -1,0 +1,27 @@
+import { getButton, getField, openTab, signIn, test } from '@/__tests__/support/browserTest';
+import { captureScreen, preparePhone } from '@/__tests__/support/screenshots';
+
+test('settings', async ({ page }) => {
+  await preparePhone(page);
+  await signIn(page, { handle: 'ridgeline' });
+  await openTab(page, 'Journal');
+  await getButton(page, 'More').click();
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'settings/main');
+
+  const screens = {
+    'default-privacy': /^Default privacy/,
+    contact: 'Search and messages',
+    about: 'About and licences',
+    password: 'Change password',
+  };
+  for (const [name, buttonName] of Object.entries(screens)) {
+    await getButton(page, buttonName).click();
+    await captureScreen(page, `settings/${name}`);
+    await getButton(page, 'Back').click();
+  }
+
+  await getButton(page, /^Time zone/).click();
+  await getField(page, 'A city in that time zone').fill('spring');
+  await captureScreen(page, 'settings/time-zone');
+});
