@@ -1,7 +1,7 @@
 # Sourced by .ci/run. Node, Java, the Firebase CLI and micromamba are expected on PATH.
 
 DEBIAN_PACKAGES=(chromium curl ffmpeg)
-CONDA_PACKAGES=(seaweedfs)
+CONDA_PACKAGES=(mediamtx seaweedfs)
 
 install_packages() {
   if ! dpkg --status "${DEBIAN_PACKAGES[@]}" >/dev/null 2>&1; then

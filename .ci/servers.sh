@@ -32,7 +32,21 @@ start_seaweedfs() {
   wait_until put_object_store_path "$OBJECT_STORE_BUCKET/ready" ready
 }
 
+start_mediamtx() {
+  export LIVE_STREAM_URL=http://127.0.0.1:19340 LIVE_CONTROL_URL=http://127.0.0.1:19341 LIVE_PLAYBACK_URL=http://127.0.0.1:19342
+  export LIVE_HOOK_URL=http://127.0.0.1:19343/live.authorizeStream
+  LIVE_CONTROL_TOKEN=$(node -p 'crypto.randomUUID()')
+  export LIVE_CONTROL_TOKEN
+  MTX_AUTHHTTPADDRESS=$LIVE_HOOK_URL MTX_WEBRTCADDRESS=${LIVE_STREAM_URL#http://} MTX_APIADDRESS=${LIVE_CONTROL_URL#http://} \
+    MTX_PLAYBACKADDRESS=${LIVE_PLAYBACK_URL#http://} MTX_WEBRTCLOCALUDPADDRESS=127.0.0.1:19344 \
+    MTX_PATHDEFAULTS_RECORDPATH="$work_directory/recordings/%path/%Y-%m-%d_%H-%M-%S-%f" \
+    "$server_directory/mediamtx" docs/mediamtx.yml >"$work_directory/mediamtx.log" 2>&1 &
+  server_pids+=($!)
+  wait_until curl --silent "$LIVE_CONTROL_URL"
+}
+
 start_servers() {
+  start_mediamtx
   start_seaweedfs
 }
 

@@ -28,6 +28,10 @@ export function createModel(members) {
     shares: [],
     /** { id, owner, audience } */
     attachments: [],
+    /** { id, owner, audience } */
+    events: [],
+    /** { id, title, owner, audience, isLive } */
+    broadcasts: [],
   };
 }
 
@@ -62,6 +66,10 @@ export function listAudienceMembers(model, owner, audience) {
   ];
 }
 
+export function listAdmittingContent(model, viewer, items) {
+  return items.filter(({ owner, audience }) => listAudienceMembers(model, owner, audience).includes(viewer));
+}
+
 export function canSeeAlbum(model, viewer, album) {
   return !album.isDeleted && listAudienceMembers(model, album.owner, album.audience).includes(viewer);
 }
@@ -82,5 +90,5 @@ export function listVisibleMedia(model, viewer) {
 
 /** Everything that has an `owner` and an `audience`. */
 export function listContent(model) {
-  return [...model.albums, ...model.media, ...model.attachments];
+  return [...model.albums, ...model.media, ...model.attachments, ...model.events, ...model.broadcasts];
 }

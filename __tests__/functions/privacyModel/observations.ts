@@ -1,3 +1,4 @@
+import { EVENT_OBSERVATIONS } from './eventObservations';
 import { collectFacts, listCountFacts, readIfFound } from './facts';
 import { canSeeAlbum, isBlockedEitherWay, isFollowing, listVisibleMedia } from './model';
 import { SOCIAL_OBSERVATIONS } from './socialObservations';
@@ -107,4 +108,5 @@ export const OBSERVATIONS = {
   singleItems,
   signedUrls,
   ...SOCIAL_OBSERVATIONS,
+  ...EVENT_OBSERVATIONS,
 };

@@ -1,5 +1,12 @@
 import { collectFacts, listCountFacts, readIfFound } from './facts';
-import { canSeeAlbum, canSeeMedia, isBlockedEitherWay, isFollowing, listVisibleMedia } from './model';
+import {
+  canSeeAlbum,
+  canSeeMedia,
+  isBlockedEitherWay,
+  isFollowing,
+  listAdmittingContent,
+  listVisibleMedia,
+} from './model';
 
 function isPublic({ audience, album, isDeleted }) {
   const levels = [audience.privacy, album?.audience.privacy].filter(
@@ -106,19 +113,18 @@ const circleShares = {
 const notifications = {
   isUpperBound: true,
   read: async (_, viewer) =>
-    (await viewer.api.notifications.listNotifications({})).items.flatMap(
-      ({ type, actor, thumbnail, detail }) => [
-        actor.id,
-        ...(thumbnail ? [thumbnail.key.split('/')[1]] : []),
-        ...(type === 'comment' ? [detail] : []),
-      ],
-    ),
+    (await viewer.api.notifications.listNotifications({})).items.flatMap(({ actor, thumbnail, detail }) => [
+      actor.id,
+      ...(thumbnail ? [thumbnail.key.split('/')[1]] : []),
+      ...(detail ? [detail] : []),
+    ]),
   listExpected: (model, viewer) =>
     [
       ...model.members.filter((member) => !isBlockedEitherWay(model, viewer, member)),
       ...listVisibleMedia(model, viewer),
       ...listVisibleComments(model, viewer),
-    ].map(({ id }) => id),
+      ...listAdmittingContent(model, viewer, [...model.events, ...model.broadcasts]),
+    ].map(({ id, title }) => title ?? id),
 };
 
 export const SOCIAL_OBSERVATIONS = {

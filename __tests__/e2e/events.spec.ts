@@ -1,0 +1,44 @@
+import { createMember } from '@/dev/backend/members';
+import { expect, getButton, openTab, pickFiles, signIn, test } from '../support/browserTest';
+import { saveEvent } from '../support/eventFixtures';
+import { fillStop, openTourEditor } from '../support/eventSteps';
+import { createJpeg } from '../support/images';
+
+test('acceptance 12: a tour with a single stop asks for at least 2, and saves with a second', async ({
+  page,
+  backend,
+}) => {
+  await signIn(page, await createMember(backend));
+  await openTourEditor(page, 'Spring tour');
+  await pickFiles(page, 'Add a cover', [await createJpeg()]);
+  const firstStop = await fillStop(page, 0, 'Milan', 'Porta Nuova');
+  await getButton(firstStop, /^Start date/).click();
+  await firstStop.getByLabel('Start date', { exact: true }).fill('2037-03-28');
+
+  await getButton(page, 'Save event').click();
+  await expect(page.getByText('A tour needs at least 2 stops.')).toBeVisible();
+
+  await getButton(page, 'Add a stop').click();
+  await fillStop(page, 1, 'Vienna', 'Prater');
+  await getButton(page, 'Save event').click();
+  await expect(page.getByText('Sat 28 Mar 2037 · 18:00–21:00 CET')).toBeVisible();
+  await expect(page.getByText('Sun 29 Mar 2037 · 18:00–21:00 CEST')).toBeVisible();
+  await expect(page.getByTestId('event-cover').last()).toBeVisible();
+});
+
+test('a fan finds an event and changes their answer', async ({ page, backend }) => {
+  const [host, fan] = [await createMember(backend), await createMember(backend)];
+  await fan.api.follows.followAccount({ accountId: host.id });
+  const target = await saveEvent(host);
+  await signIn(page, fan);
+  await openTab(page, 'Events');
+  await getButton(page, /^Opening, /).click();
+
+  await getButton(page, 'Going').click();
+  await getButton(page, 'Interested').click();
+
+  await expect(page.getByText('0 going · 1 interested')).toBeVisible();
+  await expect
+    .poll(async () => (await host.api.events.getEvent(target)).answerCounts)
+    .toEqual({ going: 0, interested: 1, not_going: 0 });
+});
