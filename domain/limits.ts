@@ -82,3 +82,8 @@ export const BROADCAST_TIMEOUT_SEC = 60;
 export const STREAM_TOKEN_LIFETIME_SEC = 60;
 /** Leaves the periodic job an hour to delete a recording within 24 hours. */
 export const BROADCAST_RETENTION_HOURS = 23;
+
+export const IDLE_UPLOAD_RETENTION_DAYS = 30;
+export const EXPORT_RETENTION_DAYS = 7;
+export const MAX_ARCHIVE_BYTES = 1000 * BYTES_PER_MEGABYTE;
+export const MAX_ARCHIVE_ITEMS = 250;

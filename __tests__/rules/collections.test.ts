@@ -26,6 +26,7 @@ const SERVER_DOCUMENTS = [
   ['pushTokens/hash', []],
   ['accounts/owner/rateLimits/search', []],
   ['rateLimits/hash', []],
+  ['exports/owner', []],
   ['reports/report', []],
   ['reposts/album_media', []],
   ['searchEntries/entry', []],

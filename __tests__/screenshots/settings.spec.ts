@@ -14,6 +14,8 @@ test('settings', async ({ page }) => {
     contact: 'Search and messages',
     about: 'About and licences',
     password: 'Change password',
+    export: 'Export my data',
+    'delete-account': 'Delete account',
   };
   for (const [name, buttonName] of Object.entries(screens)) {
     await getButton(page, buttonName).click();

@@ -32,6 +32,8 @@ import { AboutScreen } from '@/app/settings/AboutScreen';
 import { ChangePasswordScreen } from '@/app/settings/ChangePasswordScreen';
 import { ContactPrivacyScreen } from '@/app/settings/ContactPrivacyScreen';
 import { DefaultAudienceScreen } from '@/app/settings/DefaultAudienceScreen';
+import { DeleteAccountScreen } from '@/app/settings/DeleteAccountScreen';
+import { ExportScreen } from '@/app/settings/ExportScreen';
 import { NotificationSettingsScreen } from '@/app/settings/NotificationSettingsScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { UploadsScreen } from '@/app/uploads/UploadsScreen';
@@ -71,6 +73,8 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DefaultAudience" component={DefaultAudienceScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="ContactPrivacy" component={ContactPrivacyScreen} />

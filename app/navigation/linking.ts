@@ -23,6 +23,7 @@ export const LINKING: LinkingOptions<MemberRoutes> = {
       Conversation: 'messages/:accountId',
       Compose: 'compose',
       Settings: 'settings',
+      Export: 'settings/export',
       Uploads: 'uploads',
     },
   },

@@ -63,6 +63,8 @@ export type MemberRoutes = {
   Settings: undefined;
   DefaultAudience: undefined;
   ChangePassword: undefined;
+  Export: undefined;
+  DeleteAccount: undefined;
   About: undefined;
   NotificationSettings: undefined;
   ContactPrivacy: undefined;

@@ -49,7 +49,18 @@ export function SettingsScreen({ navigation }: MemberScreenProps<'Settings'>): R
             label="Change password"
             onPress={() => navigation.navigate('ChangePassword')}
           />
+          <OptionRow
+            icon="archive-outline"
+            label="Export my data"
+            onPress={() => navigation.navigate('Export')}
+          />
           <SignOutRow />
+          <OptionRow
+            icon="trash-outline"
+            label="Delete account"
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </SettingsSection>
       </ScreenBody>
     </Screen>

@@ -30,7 +30,7 @@ export class InProcessBackend implements TaskScheduler {
   }
 
   createCaller(callerId: string | null): ApiCaller {
-    return apiRouter.createCaller({ services: this.services, callerId });
+    return apiRouter.createCaller({ services: this.services, callerId, signedInAtMs: Date.now() });
   }
 
   async enqueueTask(task: Task, { delaySec = 0 }: TaskOptions = {}): Promise<void> {

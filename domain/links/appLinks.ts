@@ -1,5 +1,6 @@
 export const LINK_PREFIX = 'dayroll://';
 
+export const EXPORT_LINK = `${LINK_PREFIX}settings/export`;
 export const FOLLOW_REQUESTS_LINK = `${LINK_PREFIX}fans/listRequests`;
 
 export function getJournalLink(handle: string): string {

@@ -11,6 +11,7 @@ export const NOTIFICATION_CATEGORIES = {
   posts: 'Posts for you or your circles',
   events: 'Events',
   broadcasts: 'Live broadcasts',
+  exports: 'Data exports',
 } as const;
 export type NotificationCategory = keyof typeof NOTIFICATION_CATEGORIES;
 
@@ -27,6 +28,7 @@ export const NOTIFICATION_TYPES = {
   eventChanged: { category: 'events', text: 'changed an event you responded to' },
   eventCancelled: { category: 'events', text: 'cancelled an event you responded to' },
   broadcast: { category: 'broadcasts', text: 'went live' },
+  export: { category: 'exports', text: '– your export is ready' },
 } satisfies Record<string, { category: NotificationCategory; text: string }>;
 export type NotificationType = keyof typeof NOTIFICATION_TYPES;
 

@@ -38,3 +38,10 @@ export class RecordStorage<Item extends { id: string }> {
     await AsyncStorage.multiRemove(ids.map((id) => this.keyPrefix + id));
   }
 }
+
+export async function deleteAccountRecords(accountId: string): Promise<void> {
+  const keyPrefix = getStorageKey(accountId, '');
+  await AsyncStorage.multiRemove(
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix)),
+  );
+}

@@ -1,12 +1,14 @@
-import { eventsRouter } from '../events/eventsRouter';
-import { liveRouter } from '../live/liveRouter';
 import { createRouter } from './trpc';
+import { accountDeletionRouter } from '@/functions/src/accountDeletion/accountDeletionRouter';
 import { accountsRouter } from '@/functions/src/accounts/accountsRouter';
 import { albumsRouter } from '@/functions/src/albums/albumsRouter';
 import { blocksRouter } from '@/functions/src/blocks/blocksRouter';
 import { circlesRouter } from '@/functions/src/circles/circlesRouter';
 import { engagementRouter } from '@/functions/src/engagement/engagementRouter';
+import { eventsRouter } from '@/functions/src/events/eventsRouter';
+import { exportsRouter } from '@/functions/src/exports/exportsRouter';
 import { followsRouter } from '@/functions/src/follows/followsRouter';
+import { liveRouter } from '@/functions/src/live/liveRouter';
 import { mediaRouter } from '@/functions/src/media/mediaRouter';
 import { renditionsRouter } from '@/functions/src/media/renditionsRouter';
 import { mediaEditsRouter } from '@/functions/src/mediaEdits/mediaEditsRouter';
@@ -20,12 +22,14 @@ import { multipartRouter } from '@/functions/src/uploads/multipartRouter';
 import { uploadsRouter } from '@/functions/src/uploads/uploadsRouter';
 
 export const apiRouter = createRouter({
+  accountDeletion: accountDeletionRouter,
   accounts: accountsRouter,
   albums: albumsRouter,
   blocks: blocksRouter,
   circles: circlesRouter,
   engagement: engagementRouter,
   events: eventsRouter,
+  exports: exportsRouter,
   follows: followsRouter,
   live: liveRouter,
   media: mediaRouter,

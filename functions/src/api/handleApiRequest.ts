@@ -3,15 +3,20 @@ import { nodeHTTPRequestHandler } from '@trpc/server/adapters/node-http';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import * as logger from 'firebase-functions/logger';
 import { apiRouter } from './apiRouter';
+import type { ApiContext } from './trpc';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
-async function getCallerId({ auth }: ServerServices, request: IncomingMessage): Promise<string | null> {
+async function readCaller(
+  { auth }: ServerServices,
+  request: IncomingMessage,
+): Promise<Pick<ApiContext, 'callerId' | 'signedInAtMs'>> {
   const idToken = /^Bearer (.+)$/.exec(request.headers.authorization ?? '')?.[1];
-  if (!idToken) return null;
+  if (!idToken) return { callerId: null };
   try {
-    return (await auth.verifyIdToken(idToken)).uid;
+    const token = await auth.verifyIdToken(idToken);
+    return { callerId: token.uid, signedInAtMs: token.auth_time * 1000 };
   } catch (error) {
-    if (error instanceof FirebaseAuthError) return null;
+    if (error instanceof FirebaseAuthError) return { callerId: null };
     throw error;
   }
 }
@@ -35,7 +40,7 @@ export function handleApiRequest(
     allowMethodOverride: true,
     createContext: async () => ({
       services,
-      callerId: await getCallerId(services, request),
+      ...(await readCaller(services, request)),
       clientAddress: getClientAddress(request),
     }),
     onError: ({ error, path }) => {

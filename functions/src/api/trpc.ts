@@ -9,6 +9,8 @@ export interface ApiContext {
   services: ServerServices;
   /** The uid of the verified ID token. */
   callerId: string | null;
+  /** When the caller last entered their password. */
+  signedInAtMs?: number;
   /** Absent for a call from within the process. */
   clientAddress?: string;
 }

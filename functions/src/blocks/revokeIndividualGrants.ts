@@ -1,11 +1,11 @@
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
-import { getEvents, getRsvps } from '../events/eventDocuments';
-import { deleteQueryResults } from '../firestore/deleteQueryResults';
-import { getBroadcasts } from '../live/broadcastDocuments';
 import { getBlockRef, type BlockPair } from './blockDocuments';
 import type { AccountPair } from '@/functions/src/access/relationships';
 import { getAccountSettingsRef } from '@/functions/src/accounts/accountDocuments';
 import { getAlbums } from '@/functions/src/albums/albumDocuments';
+import { getEvents, getRsvps } from '@/functions/src/events/eventDocuments';
+import { deleteQueryResults } from '@/functions/src/firestore/deleteQueryResults';
+import { getBroadcasts } from '@/functions/src/live/broadcastDocuments';
 import { getMediaCollection } from '@/functions/src/media/mediaDocuments';
 import { writeMediaBatch } from '@/functions/src/media/writeMediaBatch';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
@@ -77,9 +77,14 @@ export async function revokeIndividualGrants(services: ServerServices, block: Bl
     { ownerId: blockerId, viewerId: blockedId },
     { ownerId: blockedId, viewerId: blockerId },
   ]) {
-    await revokeAlbumGrants(services, pair);
-    await revokeMediaGrants(services.firestore, pair);
-    await revokeEventAndBroadcastGrants(services.firestore, pair);
-    await revokeDefaultGrant(services.firestore, pair);
+    await revokeGrants(services, pair);
   }
+}
+
+/** Removes the viewer from every Individuals audience of the owner. */
+export async function revokeGrants(services: ServerServices, pair: AccountPair): Promise<void> {
+  await revokeAlbumGrants(services, pair);
+  await revokeMediaGrants(services.firestore, pair);
+  await revokeEventAndBroadcastGrants(services.firestore, pair);
+  await revokeDefaultGrant(services.firestore, pair);
 }

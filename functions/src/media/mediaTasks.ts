@@ -1,5 +1,5 @@
 import { processMedia, requeueOverdueMedia } from './processMedia';
-import { purgeExpiredMedia, purgeMedia } from './purgeMedia';
+import { purgeExpiredMedia, purgeIdleUploads, purgeMedia } from './purgeMedia';
 import type { TaskHandlers } from '@/functions/src/tasks/TaskHandlers';
 
 export type MediaTask =
@@ -7,7 +7,8 @@ export type MediaTask =
   | { type: 'processRecording'; mediaId: string }
   | { type: 'requeueOverdueMedia' }
   | { type: 'purgeMedia'; mediaId: string }
-  | { type: 'purgeExpiredMedia' };
+  | { type: 'purgeExpiredMedia' }
+  | { type: 'purgeIdleUploads' };
 
 export const mediaTaskHandlers: TaskHandlers<MediaTask> = {
   processPhoto: (services, { mediaId }) => processMedia(services, mediaId),
@@ -15,4 +16,5 @@ export const mediaTaskHandlers: TaskHandlers<MediaTask> = {
   requeueOverdueMedia,
   purgeMedia: (services, { mediaId }) => purgeMedia(services, mediaId),
   purgeExpiredMedia,
+  purgeIdleUploads,
 };

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getMediaCollection } from './mediaDocuments';
 import { writeMedia } from './writeMedia';
-import { DELETED_MEDIA_RETENTION_DAYS } from '@/domain/limits';
+import { DELETED_MEDIA_RETENTION_DAYS, IDLE_UPLOAD_RETENTION_DAYS } from '@/domain/limits';
 import { getMediaPrefix, getStagingKey, getStagingPrefix } from '@/domain/media/storageKeys';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
@@ -28,4 +28,24 @@ export async function purgeExpiredMedia(services: ServerServices): Promise<void>
   for (const snapshot of expired.docs) await purgeMedia(services, snapshot.id);
   if (expired.size === PURGE_BATCH_SIZE)
     await services.taskScheduler.enqueueTask({ type: 'purgeExpiredMedia' });
+}
+
+/** Removes uploads that were abandoned or failed. The phone's queue starts one again if it still has it. */
+export async function purgeIdleUploads(services: ServerServices): Promise<void> {
+  const { docs } = await getMediaCollection(services.firestore)
+    .where('status', 'in', ['uploading', 'failed'])
+    .where('statusChangedAt', '<', subDays(services.getCurrentTime(), IDLE_UPLOAD_RETENTION_DAYS))
+    .limit(PURGE_BATCH_SIZE)
+    .get();
+  for (const snapshot of docs) {
+    // The upload can resume between the query and this transaction, and must then be left alone.
+    const media = await writeMedia(services.firestore, snapshot.id, (current) =>
+      current?.statusChangedAt.isEqual(snapshot.data().statusChangedAt)
+        ? { ...current, deletedAt: Timestamp.fromMillis(0) }
+        : null,
+    );
+    if (media?.deletedAt?.toMillis() === 0) await purgeMedia(services, snapshot.id);
+  }
+  if (docs.length === PURGE_BATCH_SIZE)
+    await services.taskScheduler.enqueueTask({ type: 'purgeIdleUploads' });
 }

@@ -29,17 +29,19 @@ function countListedMedia(
   delta: 1 | -1,
 ): void {
   const group = { audience: media.audience, albumId: media.albumId, mediaCount: FieldValue.increment(delta) };
+  // A query cannot look inside the groups, and deleting an account must find those that name it.
+  const { accountIds } = media.audience;
+  const fields = {
+    accessGroups: { [media.accessKey]: group },
+    ...(accountIds.length > 0 ? { namedAccountIds: FieldValue.arrayUnion(...accountIds) } : {}),
+  };
   transaction.set(
     getPosts(firestore).doc(media.postId),
-    { accessGroups: { [media.accessKey]: group }, ...(delta < 0 ? { isDistributed: false } : {}) },
+    { ...fields, ...(delta < 0 ? { isDistributed: false } : {}) },
     { merge: true },
   );
   if (!media.albumId) return;
-  transaction.set(
-    getAlbumCountsRef(firestore, media.ownerId, media.albumId),
-    { accessGroups: { [media.accessKey]: group } },
-    { merge: true },
-  );
+  transaction.set(getAlbumCountsRef(firestore, media.ownerId, media.albumId), fields, { merge: true });
 }
 
 /**

@@ -9,6 +9,7 @@ export type Notification = { actorId: string } & (
   | { type: 'follower' | 'followRequest' }
   | { type: 'like' | 'share'; mediaId: string }
   | { type: 'comment'; mediaId: string; commentId: string }
+  | { type: 'export'; exportId: string }
   | { type: 'post'; postId: string }
   | { type: 'event'; eventId: string }
   | { type: 'eventChanged' | 'eventCancelled'; eventId: string; revision: number }

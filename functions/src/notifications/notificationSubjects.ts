@@ -1,7 +1,6 @@
-import { readVisibleEvent } from '../events/eventViews';
-import { readVisibleBroadcast } from '../live/broadcastViews';
 import type { Notification } from './notificationDocuments';
 import {
+  EXPORT_LINK,
   FOLLOW_REQUESTS_LINK,
   getBroadcastLink,
   getCommentsLink,
@@ -13,7 +12,10 @@ import type { MediaView } from '@/domain/media/mediaViews';
 import type { NotificationSubject } from '@/domain/notifications/notifications';
 import type { AccessReader, OwnerAccess } from '@/functions/src/access/AccessReader';
 import { getComments } from '@/functions/src/engagement/engagementDocuments';
+import { readVisibleEvent } from '@/functions/src/events/eventViews';
+import { getExports } from '@/functions/src/exports/exportDocuments';
 import { getFollowId, getFollowRequests } from '@/functions/src/follows/followDocuments';
+import { readVisibleBroadcast } from '@/functions/src/live/broadcastViews';
 import { listMedia } from '@/functions/src/media/listMedia';
 import { getMediaCollection } from '@/functions/src/media/mediaDocuments';
 import { createMediaView } from '@/functions/src/media/mediaViews';
@@ -63,6 +65,10 @@ export async function readNotificationSubject(
     case 'broadcast': {
       const broadcast = await readVisibleBroadcast(reader, notification.broadcastId);
       return broadcast && { link: getBroadcastLink(broadcast.id), detail: broadcast.title };
+    }
+    case 'export': {
+      const document = await reader.readDocument(getExports(firestore).doc(reader.viewerId));
+      return document?.exportId === notification.exportId ? { link: EXPORT_LINK } : null;
     }
     case 'post':
       return createMediaSubject(

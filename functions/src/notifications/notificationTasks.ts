@@ -24,7 +24,7 @@ async function notifyAccount(
   notification: Notification,
   recipientId: string,
 ): Promise<void> {
-  if (recipientId === notification.actorId) return;
+  if (recipientId === notification.actorId && notification.type !== 'export') return;
   const reader = new AccessReader(services, recipientId);
   const [recipient, actor] = await Promise.all([
     reader.readOwnerAccess(recipientId),

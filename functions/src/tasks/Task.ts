@@ -1,13 +1,15 @@
+import type { AccountDeletionTask } from '@/functions/src/accountDeletion/accountDeletionTasks';
 import type { AlbumTask } from '@/functions/src/albums/albumTasks';
 import type { BlockTask } from '@/functions/src/blocks/blockTasks';
 import type { CircleTask } from '@/functions/src/circles/circleTasks';
+import type { EventTask } from '@/functions/src/events/eventTasks';
+import type { ExportTask } from '@/functions/src/exports/exportTasks';
+import type { LiveTask } from '@/functions/src/live/liveTasks';
 import type { MediaTask } from '@/functions/src/media/mediaTasks';
 import type { NotificationTask } from '@/functions/src/notifications/notificationTasks';
 import type { SearchTask } from '@/functions/src/search/indexAccount';
 import type { ShareTask } from '@/functions/src/shares/shareTasks';
 import type { TimelineTask } from '@/functions/src/timeline/timelineTasks';
-import type { EventTask } from '../events/eventTasks';
-import type { LiveTask } from '../live/liveTasks';
 
 export type Task =
   | AlbumTask
@@ -15,6 +17,8 @@ export type Task =
   | CircleTask
   | EventTask
   | LiveTask
+  | AccountDeletionTask
+  | ExportTask
   | MediaTask
   | NotificationTask
   | SearchTask

@@ -8,5 +8,13 @@ interface PeriodicJob {
 /** Each job is a scheduled Cloud Function of the same name that enqueues its tasks. */
 export const PERIODIC_JOBS: Record<string, PeriodicJob> = {
   recoveryJob: { intervalMinutes: 10, tasks: [{ type: 'requeueOverdueMedia' }, { type: 'sweepBroadcasts' }] },
-  dailyJob: { intervalMinutes: 24 * 60, tasks: [{ type: 'purgeExpiredMedia' }] },
+  dailyJob: {
+    intervalMinutes: 24 * 60,
+    tasks: [
+      { type: 'purgeExpiredMedia' },
+      { type: 'purgeIdleUploads' },
+      { type: 'purgeExpiredExports' },
+      { type: 'resumeAccountPurges' },
+    ],
+  },
 };

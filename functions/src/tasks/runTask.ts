@@ -1,10 +1,12 @@
-import { eventTaskHandlers } from '../events/eventTasks';
-import { liveTaskHandlers } from '../live/liveTasks';
 import type { Task } from './Task';
 import type { TaskHandlers } from './TaskHandlers';
+import { accountDeletionTaskHandlers } from '@/functions/src/accountDeletion/accountDeletionTasks';
 import { albumTaskHandlers } from '@/functions/src/albums/albumTasks';
 import { blockTaskHandlers } from '@/functions/src/blocks/blockTasks';
 import { circleTaskHandlers } from '@/functions/src/circles/circleTasks';
+import { eventTaskHandlers } from '@/functions/src/events/eventTasks';
+import { exportTaskHandlers } from '@/functions/src/exports/exportTasks';
+import { liveTaskHandlers } from '@/functions/src/live/liveTasks';
 import { mediaTaskHandlers } from '@/functions/src/media/mediaTasks';
 import { notificationTaskHandlers } from '@/functions/src/notifications/notificationTasks';
 import { searchTaskHandlers } from '@/functions/src/search/indexAccount';
@@ -18,6 +20,8 @@ const TASK_HANDLERS: TaskHandlers<Task> = {
   ...circleTaskHandlers,
   ...eventTaskHandlers,
   ...liveTaskHandlers,
+  ...accountDeletionTaskHandlers,
+  ...exportTaskHandlers,
   ...mediaTaskHandlers,
   ...notificationTaskHandlers,
   ...searchTaskHandlers,
