@@ -8,7 +8,7 @@ import {
   openTab,
   signIn,
   submitPost,
-  swipe,
+  swipeFinger,
   test,
 } from '@/__tests__/support/browserTest';
 import { getCenter, openCapture, selectOption, selectTab } from '@/__tests__/support/captureSteps';
@@ -109,7 +109,7 @@ test('the scrubber moves a playing video', async ({ page, backend }) => {
 
   const slider = page.getByRole('slider', { name: 'Position' });
   const center = await getCenter(slider);
-  await swipe(page, { ...center, x: center.x - 50 }, { ...center, x: center.x + 20 });
+  await swipeFinger(page, { ...center, x: center.x - 50 }, { ...center, x: center.x + 20 });
 
   await expect.poll(() => readPosition(page)).toBeGreaterThan(100);
 });

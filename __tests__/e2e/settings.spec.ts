@@ -100,3 +100,36 @@ test('pending uploads and the draft wait for their own account', async ({ page, 
     .toBe(2);
   expect((await second.api.media.listMedia({ ownerId: second.id })).items).toEqual([]);
 });
+
+test('an export becomes ready in the app', async ({ page, backend }) => {
+  const member = await createMember(backend);
+  await publishPost(backend, member, { files: await createJpegs(2) });
+  await signIn(page, member);
+  await openSettings(page);
+  await getButton(page, 'Export my data').click();
+
+  await getButton(page, 'Start export').click();
+
+  await expect(getButton(page, /^dayroll-1\.zip/)).toBeVisible();
+});
+
+test('deleting the account needs the password, and removes the login', async ({ page, backend }) => {
+  const member = await createMember(backend);
+  async function submitDeletion(password) {
+    await getField(page, 'Password').fill(password);
+    await getButton(page, 'Delete account').click();
+    await getButton(page, 'Delete for good').click();
+  }
+  await signIn(page, member);
+  await openSettings(page);
+  await getButton(page, 'Delete account').click();
+  await submitDeletion('incorrect');
+  await expect(page.getByText('That is not your current password.')).toBeVisible();
+
+  await submitDeletion(TEST_PASSWORD);
+
+  await expect(getButton(page, 'Create account')).toBeVisible();
+  await expect
+    .poll(async () => (await backend.services.auth.getUsers([{ uid: member.id }])).users)
+    .toEqual([]);
+});

@@ -7,7 +7,7 @@ import {
   openTab,
   signIn,
   submitPost,
-  swipe,
+  swipeFinger,
   test,
 } from '@/__tests__/support/browserTest';
 import { computeSha256, createJpeg, createJpegs } from '@/__tests__/support/images';
@@ -51,7 +51,7 @@ test('acceptance 10: a double tap zooms in, and a swipe down then closes the vie
 
   await doubleTap(page, SCREEN_CENTER);
   await expect.poll(() => readViewerWidth(page)).toBe(975);
-  await swipe(page, { x: 195, y: 300 }, { x: 195, y: 640 });
+  await swipeFinger(page, { x: 195, y: 300 }, { x: 195, y: 640 });
 
   await expect(page.getByTestId('viewer-media')).toHaveCount(0);
 });
@@ -59,7 +59,7 @@ test('acceptance 10: a double tap zooms in, and a swipe down then closes the vie
 test('a sideways swipe shows the next item', async ({ page, backend }) => {
   await openViewer(page, backend, await createJpegs(3));
 
-  await swipe(page, { x: 340, y: 422 }, { x: 60, y: 422 });
+  await swipeFinger(page, { x: 340, y: 422 }, { x: 60, y: 422 });
 
   await expect(page.getByText('2 of 3')).toBeVisible();
   await expect(page.getByTestId('viewer-media')).toBeInViewport({ ratio: 1 });

@@ -5,7 +5,7 @@ import {
   getField,
   openTab,
   signIn,
-  swipe,
+  swipeFinger,
   test,
 } from '@/__tests__/support/browserTest';
 import {
@@ -81,7 +81,7 @@ test('editor', async ({ page, backend }) => {
   await selectTab(page, 'Hide');
   await getButton(page, 'Add box').click();
   const boxCenter = await getCenter(getButton(page, 'Box 1'));
-  await swipe(page, boxCenter, { x: boxCenter.x + 80, y: boxCenter.y + 30 });
+  await swipeFinger(page, boxCenter, { x: boxCenter.x + 80, y: boxCenter.y + 30 });
   await captureScreen(page, 'editor/hide');
   await selectTab(page, 'Crop');
   await selectOption(page, '4:5');

@@ -111,7 +111,7 @@ export async function submitPost(page) {
 }
 
 /** Drags one finger between two points. */
-export async function swipe(page, from, to) {
+export async function swipeFinger(page, from, to) {
   const session = await page.context().newCDPSession(page);
   const stepCount = 8;
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });

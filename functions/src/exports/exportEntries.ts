@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { Timestamp, type Firestore, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { filetypeextension as detectExtensions } from 'magic-bytes.js';
 import type { ArchiveEntry } from './writeArchive';
 import type { MediaDocument } from '@/functions/src/media/mediaDocuments';
 import { getConversations, getMessages } from '@/functions/src/messages/conversationDocuments';
@@ -94,12 +95,19 @@ function getItemPath({ id, purpose, journalDate, deletedAt }: MediaDocument): st
   return `${deletedAt ? 'recently-deleted' : directory}/${journalDate}/${id}`;
 }
 
+/** The editor exports JPEG or PNG, and the record does not say which. */
+async function detectExtension(objectStore: ObjectStore, key: string): Promise<string> {
+  for await (const chunk of await objectStore.readObject(key))
+    return detectExtensions(chunk as Buffer)[0] ?? 'bin';
+  return 'bin';
+}
+
 /** The originals of `items`, any edited versions, and one JSON file that describes them. */
-export function createMediaEntries(
+export async function createMediaEntries(
   objectStore: ObjectStore,
   items: MediaDocument[],
   captionsPath: string,
-): ArchiveEntry[] {
+): Promise<ArchiveEntry[]> {
   const entries: ArchiveEntry[] = [];
   const records: object[] = [];
   for (const media of items) {
@@ -121,7 +129,7 @@ export function createMediaEntries(
     entries.push({ path, openStream: () => objectStore.readObject(originalKey) });
     if (editedKey)
       entries.push({
-        path: `${getItemPath(media)}-edited.jpg`,
+        path: `${getItemPath(media)}-edited.${await detectExtension(objectStore, editedKey)}`,
         openStream: () => objectStore.readObject(editedKey),
       });
     records.push({

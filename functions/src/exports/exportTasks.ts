@@ -53,7 +53,7 @@ async function addArchive(
   // An item with `deletedAt` 0 is being purged, and may have lost its files.
   const keptItems = items.filter(({ deletedAt }) => deletedAt?.toMillis() !== 0);
   const byteCount = await writeArchive(objectStore, key, [
-    ...createMediaEntries(objectStore, keptItems, `captions-${archiveNumber}.json`),
+    ...(await createMediaEntries(objectStore, keptItems, `captions-${archiveNumber}.json`)),
     ...(hasMore ? [] : createRecordEntries(firestore, accountId)),
   ]);
   const now = services.getCurrentTime();

@@ -96,9 +96,8 @@ export const messagesRouter = createRouter({
         .limit(ACCOUNT_PAGE_SIZE)
         .get();
       const reader = new AccessReader(services, callerId);
-      const contacts = (await Promise.all(docs.map(({ id }) => reader.readOwnerAccess(id)))).filter(
-        (contact) => contact !== null,
-      );
+      const accesses = await Promise.all(docs.map(({ id }) => reader.readOwnerAccess(id)));
+      const contacts = accesses.filter((contact) => contact !== null);
       return {
         items: await Promise.all(contacts.map((contact) => createAccountSummary(services, contact))),
         nextCursor: docs[ACCOUNT_PAGE_SIZE - 1]?.id ?? null,
