@@ -7,6 +7,8 @@ export const RATE_LIMITS = {
   follow: { maxCount: 1000, windowMs: HOUR_MS, activity: 'follows' },
   conversation: { maxCount: 200, windowMs: DAY_MS, activity: 'new conversations' },
   comment: { maxCount: 600, windowMs: HOUR_MS, activity: 'comments' },
+  event: { maxCount: 300, windowMs: DAY_MS, activity: 'event changes' },
+  broadcast: { maxCount: 100, windowMs: DAY_MS, activity: 'broadcasts' },
   report: { maxCount: 200, windowMs: DAY_MS, activity: 'reports' },
   search: { maxCount: 2000, windowMs: HOUR_MS, activity: 'searches' },
 } as const;

@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
+import { createLiveBroadcast, readRecordedSeconds } from '../support/liveFixtures';
+import { backend, createAccountPair, createMember, followAccount } from '../support/testBackend';
 import { findChromiumPath } from '@/dev/findChromiumPath';
 import { handleApiRequest } from '@/functions/src/api/handleApiRequest';
 import { readMediaServerConfig } from '@/functions/src/config';
 import { MediaMtxLiveGateway } from '@/functions/src/services/implementations/MediaMtxLiveGateway';
-import { createLiveBroadcast, readRecordedSeconds } from '../support/liveFixtures';
-import { backend, createAccountPair, createMember, followAccount } from '../support/testBackend';
 
 const config = readMediaServerConfig(process.env);
 const hookUrl = new URL(process.env.LIVE_HOOK_URL);

@@ -1,8 +1,8 @@
-import { createMember } from '@/dev/backend/members';
 import { expect, getButton, openTab, pickFiles, signIn, test } from '../support/browserTest';
 import { saveEvent } from '../support/eventFixtures';
 import { fillStop, openTourEditor } from '../support/eventSteps';
 import { createJpeg } from '../support/images';
+import { createMember } from '@/dev/backend/members';
 
 test('acceptance 12: a tour with a single stop asks for at least 2, and saves with a second', async ({
   page,

@@ -1,6 +1,6 @@
-import { createMember } from '@/dev/backend/members';
 import { expect, getButton, openTab, signIn, test } from '../support/browserTest';
 import { endBroadcast, goLive, openBroadcastSetup, sendLiveComment } from '../support/eventSteps';
+import { createMember } from '@/dev/backend/members';
 
 test('a broadcast reaches a fan with a comment, refuses an outsider and is saved as a video', async ({
   page,

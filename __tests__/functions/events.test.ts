@@ -1,4 +1,3 @@
-import { deleteAccountEvents } from '@/functions/src/events/writeEvents';
 import { createStop, MILAN, NEW_YORK, saveEvent } from '../support/eventFixtures';
 import { listIds, NOT_FOUND } from '../support/privacyFixtures';
 import {
@@ -9,6 +8,7 @@ import {
   publishPost,
   readMediaDocument,
 } from '../support/testBackend';
+import { deleteAccountEvents } from '@/functions/src/events/writeEvents';
 
 const COVER_OPTIONS = { purpose: 'eventCover', audience: { privacy: 'private' } };
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { deleteAccountBroadcasts } from '@/functions/src/live/writeBroadcasts';
 import { createJpeg } from '../support/images';
 import { createLiveBroadcast, createScheduledBroadcast, readRecordedSeconds } from '../support/liveFixtures';
 import { createCircle, NOT_FOUND } from '../support/privacyFixtures';
 import { createVideo } from '../support/recordings';
 import { backend, createAccountPair, createMember, firestore, followAccount } from '../support/testBackend';
+import { deleteAccountBroadcasts } from '@/functions/src/live/writeBroadcasts';
 
 const START_MS = Date.parse('2030-01-01T12:00Z');
 const UNAUTHORIZED = { code: 'UNAUTHORIZED' };
@@ -152,6 +152,28 @@ test('a repeated save gives one post, for the broadcast’s audience', async () 
   expect((await viewer.api.media.listMedia({ ownerId: owner.id })).items).toMatchObject([
     { kind: 'video', caption: 'In the studio', privacy: 'fans' },
   ]);
+});
+
+test('finishes a save whose task was lost, also after the recording would have expired', async () => {
+  await owner.api.live.saveRecording(await createRecordedBroadcast());
+  backend.pendingTasks = [];
+
+  await backend.enqueueTask({ type: 'sweepBroadcasts' });
+  await advanceToSecond(24 * 3600);
+
+  expect(await readRecordedSeconds(viewer, owner)).toHaveLength(1);
+});
+
+test('takes a report from the audience alone', async () => {
+  const { broadcastId } = await createLiveBroadcast(owner);
+  const report = { target: { type: 'broadcast', id: broadcastId }, reason: 'spam' };
+
+  await viewer.api.reports.fileReport(report);
+
+  await expect((await createMember()).api.reports.fileReport(report)).rejects.toMatchObject(NOT_FOUND);
+  expect(
+    (await firestore.collection('reports').get()).docs.map((document) => document.get('snapshot.text')),
+  ).toEqual(['In the studio']);
 });
 
 test('saves 11 minutes, in spans of different frame sizes, as parts of 10 and 1', async () => {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { addDoc, collection, deleteDoc, doc, getDocs, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { getClient, getOutcome, seedDocuments } from '../support/testRules';
 import { PRIVACY_LEVELS } from '@/domain/visibility/audience';
 import { canViewContent } from '@/domain/visibility/canViewContent';
 import { createViewer, NO_RELATIONSHIP } from '@/domain/visibility/relationship';
-import { getClient, getOutcome, seedDocuments } from '../support/testRules';
 
 const FAN_DOCUMENTS = {
   'accounts/host': { activeCircleIds: [], deletedAt: null },

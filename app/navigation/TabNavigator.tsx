@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { EventsScreen } from '@/app/tabs/EventsScreen';
 import { TabBar } from './TabBar';
 import type { TabRoutes } from './routes';
+import { EventsScreen } from '@/app/tabs/EventsScreen';
 import { JournalScreen } from '@/app/tabs/JournalScreen';
 import { SearchScreen } from '@/app/tabs/SearchScreen';
 import { TimelineScreen } from '@/app/tabs/TimelineScreen';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EventCover } from './EventCover';
 import { Button } from '@/components/ui/Button';
 import type { EventSummary } from '@/domain/events/eventViews';
 import { RADII } from '@/lib/theme/metrics';
 import type { LocalMedia } from '@/stores/uploads/localMedia';
-import { EventCover } from './EventCover';
 
 interface CoverFieldProps {
   cover: EventSummary['cover'];

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { DateTile } from './DateTile';
+import { EventCover } from './EventCover';
+import { EventKindLabel } from './EventKindLabel';
 import { Avatar } from '@/components/accounts/Avatar';
 import { AudienceBadge } from '@/components/audience/AudienceBadge';
 import { Text } from '@/components/ui/Text';
@@ -10,9 +13,6 @@ import { useQueuedCover } from '@/hooks/events/useCoverPicker';
 import { formatLocalDate, formatStopTimes } from '@/lib/events/eventLabels';
 import { joinDetails } from '@/lib/formatting/numbers';
 import { SIZES, SPACING } from '@/lib/theme/metrics';
-import { DateTile } from './DateTile';
-import { EventCover } from './EventCover';
-import { EventKindLabel } from './EventKindLabel';
 
 export function EventDetails({ event }: { event: EventView }): ReactElement {
   const navigation = useNavigation();

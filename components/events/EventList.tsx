@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EventCard } from './EventCard';
 import type { ButtonProps } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import type { EventSummary } from '@/domain/events/eventViews';
 import type { PagedQuery } from '@/hooks/queries/usePagedQuery';
 import { RADII, SPACING } from '@/lib/theme/metrics';
-import { EventCard } from './EventCard';
 
 interface EventListProps {
   pagedQuery: PagedQuery<EventSummary>;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { EventList, useNewEventAction } from './EventList';
 import type { ProfileTabProps } from '@/components/profile/ProfileTabProps';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useHostEventsQuery } from '@/hooks/events/useEventQueries';
 import { useSession } from '@/hooks/session/useSession';
-import { EventList, useNewEventAction } from './EventList';
 
 /** A profile's Events tab. */
 export function HostEventList({ owner, viewAs, ...listProps }: ProfileTabProps): ReactElement {

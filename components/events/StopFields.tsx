@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
+import { DateTimeField } from './DateTimeField';
 import { CityField } from '@/components/cities/CityField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,7 +10,6 @@ import type { EventValues } from '@/domain/events/eventSchemas';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { getShiftedEnd } from '@/lib/events/stopValues';
 import { RADII, SPACING } from '@/lib/theme/metrics';
-import { DateTimeField } from './DateTimeField';
 
 interface StopFieldsProps {
   control: Control<EventValues>;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StopFields } from './StopFields';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { EventValues } from '@/domain/events/eventSchemas';
 import { MAX_EVENT_STOPS } from '@/domain/limits';
 import { createStopValues } from '@/lib/events/stopValues';
-import { StopFields } from './StopFields';
-import { useFormState, useWatch } from 'react-hook-form';
 
 export function StopListField({
   form: { control, getValues },

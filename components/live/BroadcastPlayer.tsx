@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { LiveOverlay } from './LiveOverlay';
+import { LiveStage } from './LiveStage';
 import { RoundButton } from '@/components/capture/RoundButton';
 import { useReportAction } from '@/components/reports/useReportAction';
 import type { BroadcastView } from '@/domain/live/broadcasts';
 import { useStream } from '@/hooks/live/useStream';
 import { useServices } from '@/hooks/session/useServices';
-import { LiveOverlay } from './LiveOverlay';
-import { LiveStage } from './LiveStage';
 
 export function BroadcastPlayer({ broadcast }: { broadcast: BroadcastView }): ReactElement {
   const { Player } = useServices().liveService;

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { LiveComments } from './LiveComments';
+import { LivePill } from './LivePill';
 import { Avatar } from '@/components/accounts/Avatar';
 import { StatusPill } from '@/components/capture/StatusPill';
 import { Icon } from '@/components/ui/Icon';
@@ -11,8 +13,6 @@ import type { StreamStatus } from '@/hooks/live/useStream';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { formatCount, formatNumber } from '@/lib/formatting/numbers';
 import { RADII, SIZES, SPACING } from '@/lib/theme/metrics';
-import { LiveComments } from './LiveComments';
-import { LivePill } from './LivePill';
 
 const STATUS_TEXTS = { connecting: 'Connecting…', reconnecting: 'Reconnecting…' };
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { LivePill } from './LivePill';
 import { Avatar } from '@/components/accounts/Avatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLiveBroadcastsQuery } from '@/hooks/live/useBroadcastQueries';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { RADII, SPACING } from '@/lib/theme/metrics';
-import { LivePill } from './LivePill';
 
 const AVATAR_SIZE = 56;
 

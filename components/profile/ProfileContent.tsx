@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { HostEventList } from '@/components/events/HostEventList';
 import { ProfileActions } from './ProfileActions';
 import { ProfileHeader } from './ProfileHeader';
 import type { ProfileTabProps } from './ProfileTabProps';
 import { AlbumList } from '@/components/albums/AlbumList';
+import { HostEventList } from '@/components/events/HostEventList';
 import { JournalList } from '@/components/journal/JournalList';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import type { ProfileView } from '@/domain/accounts/accountViews';

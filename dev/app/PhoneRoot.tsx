@@ -3,12 +3,12 @@ import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
 import { connectToEmulators } from './connectToEmulators';
+import { relayLiveService } from './relayLiveService';
 import { App } from '@/app/App';
 import { getDevAddresses } from '@/dev/addresses';
 import { createFakePushService } from '@/dev/app/createFakePushService';
 import { createDeviceServices } from '@/services/implementations/createDeviceServices';
 import type { AppServices } from '@/services/interfaces/AppServices';
-import { relayLiveService } from './relayLiveService';
 
 const [host = '', port] = (Constants.expoConfig?.hostUri ?? '').split(':');
 const addresses = getDevAddresses(host, Number(port));

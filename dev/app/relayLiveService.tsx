@@ -1,9 +1,9 @@
+import { CameraView } from 'expo-camera';
+import { Image } from 'expo-image';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LiveService, PublisherProps, StreamProps } from '@/services/interfaces/LiveService';
 import { useStreamTransport, type StreamConnection } from '@/services/live/useStreamTransport';
-import { CameraView } from 'expo-camera';
-import { Image } from 'expo-image';
 
 const FRAME_INTERVAL_MS = 120;
 
@@ -63,6 +63,7 @@ function Player(props: StreamProps): ReactNode {
     frame !== null && (
       <Image
         testID="live-frame"
+        accessibilityLabel="Live picture"
         source={{ uri: `data:image/jpeg;base64,${frame}` }}
         cachePolicy="none"
         style={StyleSheet.absoluteFill}

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { DevInstance } from '../instance';
 import type { StreamAction } from '@/domain/live/broadcasts';
 import { runFfmpeg } from '@/functions/src/rendering/runFfmpeg';
 import type { LiveGateway } from '@/functions/src/services/interfaces/LiveGateway';
-import type { DevInstance } from '../instance';
 
 /** A longer gap between two frames is a dropped connection, which the recording skips. */
 const MAX_FRAME_DURATION_SEC = 2;

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, format } from 'date-fns';
-import type { EventKind, StopValues } from '@/domain/events/eventSchemas';
 import type { InProcessBackend } from '../backend/InProcessBackend';
 import { publishPost } from '../backend/members';
 import type { SeedHandle, SeedMembers } from './seedAccounts';
 import { readSeedPhoto } from './seedPhotos';
+import type { EventKind, StopValues } from '@/domain/events/eventSchemas';
 
 interface SeedEvent {
   host: SeedHandle;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { resolveLocalTime } from './localTimes';
 import { cityIdSchema } from '@/domain/cities/cities';
 import { idSchema } from '@/domain/identifiers';
 import { isValidTimeZone } from '@/domain/journal/journalDate';
@@ -11,7 +12,6 @@ import {
 } from '@/domain/limits';
 import { createTextSchema } from '@/domain/text';
 import { audienceSchema } from '@/domain/visibility/audience';
-import { resolveLocalTime } from './localTimes';
 
 export const EVENT_KINDS = ['personal', 'promotional', 'tour'] as const;
 export type EventKind = (typeof EVENT_KINDS)[number];

@@ -1,8 +1,8 @@
+import type { EventKind, RsvpAnswer, StopValues } from './eventSchemas';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
 import type { City } from '@/domain/cities/cities';
 import type { SignedFile } from '@/domain/media/mediaViews';
 import type { Audience, PrivacyLevel } from '@/domain/visibility/audience';
-import type { EventKind, RsvpAnswer, StopValues } from './eventSchemas';
 
 export interface EventStop extends StopValues {
   city: City;

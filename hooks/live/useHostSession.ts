@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useBroadcastMutation } from './useBroadcastMutations';
+import { useBroadcastQuery } from './useBroadcastQueries';
+import { useStream, type StreamStatus } from './useStream';
 import type { BroadcastValues, BroadcastView } from '@/domain/live/broadcasts';
 import { useSession } from '@/hooks/session/useSession';
 import { UserFacingError } from '@/services/api/apiErrors';
 import type { StreamProps } from '@/services/interfaces/LiveService';
-import { useBroadcastMutation } from './useBroadcastMutations';
-import { useBroadcastQuery } from './useBroadcastQueries';
-import { useStream, type StreamStatus } from './useStream';
 
 export type HostSession = { streamProps: StreamProps } & (
   | { phase: 'setup'; isStarting: boolean; error: Error | null; goLive: (values: BroadcastValues) => void }

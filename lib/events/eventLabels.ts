@@ -1,7 +1,7 @@
+import { format, parseISO } from 'date-fns';
 import type { EventKind, RsvpAnswer } from '@/domain/events/eventSchemas';
 import type { EventStop, EventSummary } from '@/domain/events/eventViews';
 import { formatCount, joinDetails } from '@/lib/formatting/numbers';
-import { format, parseISO } from 'date-fns';
 
 export const EVENT_KIND_LABELS: Record<EventKind, string> = {
   personal: 'Personal',

@@ -1,7 +1,7 @@
-import type { StopValues } from '@/domain/events/eventSchemas';
-import { formatAsUtc, parseAsUtc } from '@/domain/events/localTimes';
 import { format } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
+import type { StopValues } from '@/domain/events/eventSchemas';
+import { formatAsUtc, parseAsUtc } from '@/domain/events/localTimes';
 
 function shiftLocalTime(localTime: string, shiftMs: number): string {
   return formatAsUtc(parseAsUtc(localTime) + shiftMs);

@@ -1,8 +1,8 @@
+import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { formatAsUtc, parseAsUtc } from '@/domain/events/localTimes';
 import type { DateTimePickerProps } from '@/services/interfaces/DateTimePicker';
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
 
 /** The picker runs in UTC, which has no skipped hour, so the phone's own zone cannot shift what is entered. */
 export function DeviceDateTimePicker({

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { mediaDevices, MediaStream, RTCPeerConnection, RTCRtpSender, RTCView } from 'react-native-webrtc';
 import type { LiveService, PublisherProps, StreamProps } from '@/services/interfaces/LiveService';
 import { runPeerConnection, selectRecordableCodecs } from '@/services/live/signalling';
 import { useStreamTransport } from '@/services/live/useStreamTransport';
-import { mediaDevices, MediaStream, RTCPeerConnection, RTCRtpSender, RTCView } from 'react-native-webrtc';
 
 const VIDEO_CONSTRAINTS = { width: 1280, height: 720, frameRate: 30 };
 const FACING_MODES = { front: 'user', back: 'environment' };

@@ -1,6 +1,6 @@
-import { createEventValues, createStop } from '@/__tests__/support/eventFixtures';
 import { eventSchema } from '../eventSchemas';
 import { resolveLocalTime } from '../localTimes';
+import { createEventValues, createStop } from '@/__tests__/support/eventFixtures';
 
 function listIssues(values) {
   return eventSchema

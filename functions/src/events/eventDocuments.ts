@@ -1,8 +1,8 @@
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { EventValues, RsvpAnswer } from '@/domain/events/eventSchemas';
 import type { EventStop } from '@/domain/events/eventViews';
-import type { CreationFields } from '../firestore/createCreationFields';
-import { getCollection } from '../firestore/getCollection';
+import type { CreationFields } from '@/functions/src/firestore/createCreationFields';
+import { getCollection } from '@/functions/src/firestore/getCollection';
 
 export interface EventDocument extends EventValues, CreationFields {
   id: string;

@@ -1,8 +1,8 @@
 import { FieldPath } from 'firebase-admin/firestore';
-import type { Notification } from '../notifications/notificationDocuments';
-import { notifyAccounts } from '../notifications/notificationTasks';
-import type { TaskHandlers } from '../tasks/TaskHandlers';
 import { getRsvps } from './eventDocuments';
+import type { Notification } from '@/functions/src/notifications/notificationDocuments';
+import { notifyAccounts } from '@/functions/src/notifications/notificationTasks';
+import type { TaskHandlers } from '@/functions/src/tasks/TaskHandlers';
 
 const RESPONDENT_BATCH_SIZE = 100;
 

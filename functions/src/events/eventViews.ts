@@ -1,12 +1,12 @@
+import { getEvents, getRsvpRef, getRsvps, type EventDocument } from './eventDocuments';
 import { RSVP_ANSWERS } from '@/domain/events/eventSchemas';
 import type { EventStop, EventSummary, EventView } from '@/domain/events/eventViews';
-import type { AccessReader } from '../access/AccessReader';
-import { createAccountSummary } from '../accounts/accountViews';
-import { createNotFoundError } from '../api/errors';
-import { getMediaCollection, type MediaDocument } from '../media/mediaDocuments';
-import { signFile } from '../media/signFile';
-import type { ServerServices } from '../services/interfaces/ServerServices';
-import { getEvents, getRsvpRef, getRsvps, type EventDocument } from './eventDocuments';
+import type { AccessReader } from '@/functions/src/access/AccessReader';
+import { createAccountSummary } from '@/functions/src/accounts/accountViews';
+import { createNotFoundError } from '@/functions/src/api/errors';
+import { getMediaCollection, type MediaDocument } from '@/functions/src/media/mediaDocuments';
+import { signFile } from '@/functions/src/media/signFile';
+import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 /** The client supplies `coverMediaId`, so only the host's own cover uploads count. */
 export async function readCoverMedia(

@@ -1,16 +1,17 @@
 import { z } from 'zod';
-import { EVENT_LIST_NAMES, eventSchema, RSVP_ANSWERS } from '@/domain/events/eventSchemas';
-import { idSchema } from '@/domain/identifiers';
-import { cursorSchema } from '@/domain/pagination';
-import { previewViewerSchema } from '@/domain/visibility/previewViewer';
-import { AccessReader } from '../access/AccessReader';
-import { createProfileReader } from '../access/createProfileReader';
-import { listRelatedAccounts } from '../accounts/listRelatedAccounts';
-import { createRouter, memberProcedure } from '../api/trpc';
 import { getRsvps } from './eventDocuments';
 import { readEventView } from './eventViews';
 import { createEventPage, readHostedEvents, readListEvents } from './listEvents';
 import { cancelEvent, deleteEvent, requireOwnEvent, saveEvent, setRsvp } from './writeEvents';
+import { EVENT_LIST_NAMES, eventSchema, RSVP_ANSWERS } from '@/domain/events/eventSchemas';
+import { idSchema } from '@/domain/identifiers';
+import { cursorSchema } from '@/domain/pagination';
+import { previewViewerSchema } from '@/domain/visibility/previewViewer';
+import { AccessReader } from '@/functions/src/access/AccessReader';
+import { createProfileReader } from '@/functions/src/access/createProfileReader';
+import { listRelatedAccounts } from '@/functions/src/accounts/listRelatedAccounts';
+import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
+import { countRequest } from '@/functions/src/rateLimits/countRequest';
 
 const eventInputSchema = z.object({ eventId: idSchema });
 
@@ -48,6 +49,7 @@ export const eventsRouter = createRouter({
     .input(eventInputSchema.extend({ values: eventSchema }))
     .mutation(async ({ ctx: { services, callerId }, input: { eventId, values } }) => {
       await new AccessReader(services, callerId).requireOwnerAccess(callerId);
+      await countRequest(services, callerId, 'event');
       await saveEvent(services, callerId, eventId, values);
     }),
 

@@ -1,13 +1,13 @@
 import type { Query } from 'firebase-admin/firestore';
+import { getEvents, getRsvps, type EventDocument } from './eventDocuments';
+import { createEventSummary, getNextStop } from './eventViews';
 import type { EventListName } from '@/domain/events/eventSchemas';
 import type { EventSummary } from '@/domain/events/eventViews';
 import { EVENT_PAGE_SIZE } from '@/domain/limits';
 import type { Page } from '@/domain/pagination';
-import type { AccessReader } from '../access/AccessReader';
-import { getRelationships } from '../access/relationships';
-import { splitInFilterValues } from '../firestore/splitInFilterValues';
-import { getEvents, getRsvps, type EventDocument } from './eventDocuments';
-import { createEventSummary, getNextStop } from './eventViews';
+import type { AccessReader } from '@/functions/src/access/AccessReader';
+import { getRelationships } from '@/functions/src/access/relationships';
+import { splitInFilterValues } from '@/functions/src/firestore/splitInFilterValues';
 
 const MAX_TIME_MS = 10 ** 15;
 

@@ -1,9 +1,9 @@
+import type { EventDocument } from './eventDocuments';
 import type { StopValues } from '@/domain/events/eventSchemas';
 import type { EventStop } from '@/domain/events/eventViews';
 import { resolveLocalTime } from '@/domain/events/localTimes';
-import { ApiError } from '../api/errors';
-import { createCityView, requireCity } from '../cities/cityIndex';
-import type { EventDocument } from './eventDocuments';
+import { ApiError } from '@/functions/src/api/errors';
+import { createCityView, requireCity } from '@/functions/src/cities/cityIndex';
 
 function getZoneName(timeMs: number, timeZone: string): string {
   // Each locale abbreviates only the zones of its own region.

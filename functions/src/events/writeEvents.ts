@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { EventValues, RsvpAnswer } from '@/domain/events/eventSchemas';
-import { AccessReader } from '../access/AccessReader';
-import { ApiError, createNotFoundError } from '../api/errors';
-import { createCreationFields } from '../firestore/createCreationFields';
-import { deleteQueryResults } from '../firestore/deleteQueryResults';
-import type { ServerServices } from '../services/interfaces/ServerServices';
 import { getEvents, getRsvpRef, getRsvps, type EventDocument } from './eventDocuments';
 import { readCoverMedia, requireVisibleEvent } from './eventViews';
 import { resolveStops } from './resolveStops';
+import type { EventValues, RsvpAnswer } from '@/domain/events/eventSchemas';
+import { AccessReader } from '@/functions/src/access/AccessReader';
+import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
+import { createCreationFields } from '@/functions/src/firestore/createCreationFields';
+import { deleteQueryResults } from '@/functions/src/firestore/deleteQueryResults';
+import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 /** The fields whose change respondents are told of. */
 const ANNOUNCED_FIELDS = ['title', 'description', 'stops'] as const;

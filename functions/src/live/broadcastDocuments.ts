@@ -1,6 +1,7 @@
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { BroadcastState, BroadcastValues, RecordingState } from '@/domain/live/broadcasts';
-import { getCollection } from '../firestore/getCollection';
+import type { Audience } from '@/domain/visibility/audience';
+import { getCollection } from '@/functions/src/firestore/getCollection';
 
 export interface BroadcastDocument extends BroadcastValues {
   /** Also the stream's name on the media server. */
@@ -13,7 +14,12 @@ export interface BroadcastDocument extends BroadcastValues {
   hostSeenAtMs: number;
   recordingState: RecordingState;
   /** Set when saving starts, so that a repeated task writes the same post. */
-  savedPostId: string | null;
+  saveRequest: {
+    postId: string;
+    audience: Audience;
+    watermarkText: string | null;
+    requestedAtMs: number;
+  } | null;
 }
 
 /** An account that has asked for the stream. */

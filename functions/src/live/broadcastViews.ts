@@ -1,11 +1,11 @@
 import { subHours } from 'date-fns';
+import { getBroadcasts, getParticipants, type BroadcastDocument } from './broadcastDocuments';
 import { MAX_BROADCAST_HOURS } from '@/domain/limits';
 import type { BroadcastSummary, BroadcastView } from '@/domain/live/broadcasts';
-import type { AccessReader } from '../access/AccessReader';
-import { createAccountSummary } from '../accounts/accountViews';
-import { createNotFoundError } from '../api/errors';
-import { getNotifications } from '../notifications/notificationDocuments';
-import { getBroadcasts, getParticipants, type BroadcastDocument } from './broadcastDocuments';
+import type { AccessReader } from '@/functions/src/access/AccessReader';
+import { createAccountSummary } from '@/functions/src/accounts/accountViews';
+import { createNotFoundError } from '@/functions/src/api/errors';
+import { getNotifications } from '@/functions/src/notifications/notificationDocuments';
 
 /** A viewer counts for this long after their last heartbeat. */
 const VIEWER_PRESENCE_MS = 20_000;

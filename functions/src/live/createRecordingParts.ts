@@ -2,7 +2,7 @@ import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import { MAX_RECORDING_SEC } from '@/domain/limits';
-import { ENCODE_TIMEOUT_SEC, getInputArguments, runFfmpeg } from '../rendering/runFfmpeg';
+import { ENCODE_TIMEOUT_SEC, getInputArguments, runFfmpeg } from '@/functions/src/rendering/runFfmpeg';
 
 const MAX_EDGE = 1280;
 /** A keyframe every 0.8 s keeps each part within RECORDING_TOLERANCE_SEC of MAX_RECORDING_SEC. */

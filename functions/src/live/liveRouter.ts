@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { TRPCError } from '@trpc/server';
 import { z } from 'zod';
-import { idSchema } from '@/domain/identifiers';
-import { newBroadcastSchema } from '@/domain/live/broadcasts';
-import { watermarkTextSchema } from '@/domain/media/watermark';
-import { audienceSchema } from '@/domain/visibility/audience';
-import { AccessReader } from '../access/AccessReader';
-import { ApiError } from '../api/errors';
-import { createRouter, memberProcedure, publicProcedure } from '../api/trpc';
 import { listLiveBroadcasts, listUnsavedBroadcasts, readBroadcastView } from './broadcastViews';
 import { authorizeStream, createStreamAccess, streamRequestSchema } from './streamAccess';
 import {
@@ -17,6 +10,14 @@ import {
   startBroadcast,
   updateBroadcast,
 } from './writeBroadcasts';
+import { idSchema } from '@/domain/identifiers';
+import { newBroadcastSchema } from '@/domain/live/broadcasts';
+import { watermarkTextSchema } from '@/domain/media/watermark';
+import { audienceSchema } from '@/domain/visibility/audience';
+import { AccessReader } from '@/functions/src/access/AccessReader';
+import { ApiError } from '@/functions/src/api/errors';
+import { createRouter, memberProcedure, publicProcedure } from '@/functions/src/api/trpc';
+import { countRequest } from '@/functions/src/rateLimits/countRequest';
 
 const broadcastInputSchema = z.object({ broadcastId: idSchema });
 const broadcastProcedure = memberProcedure.input(broadcastInputSchema);
@@ -38,6 +39,7 @@ export const liveRouter = createRouter({
     .input(newBroadcastSchema)
     .mutation(async ({ ctx: { services, callerId }, input }) => {
       await new AccessReader(services, callerId).requireOwnerAccess(callerId);
+      await countRequest(services, callerId, 'broadcast');
       return { broadcastId: await createBroadcast(services, callerId, input) };
     }),
 
@@ -81,23 +83,27 @@ export const liveRouter = createRouter({
       const broadcast = await updateBroadcast(
         services,
         { broadcastId, ownerId: callerId },
-        ({ state, recordingState }) =>
+        ({ state, recordingState, audience }, nowMs) =>
           state === 'ended' && recordingState === 'unsaved'
-            ? { recordingState: 'saving', savedPostId: randomUUID() }
+            ? {
+                recordingState: 'saving',
+                saveRequest: {
+                  postId: randomUUID(),
+                  audience: input.audience ?? audience,
+                  watermarkText: input.watermarkText,
+                  requestedAtMs: nowMs,
+                },
+              }
             : null,
       );
-      if (!broadcast.savedPostId) {
+      if (!broadcast.saveRequest) {
         throw new ApiError({
           code: 'PRECONDITION_FAILED',
           message: `state is "${broadcast.state}" and recordingState is "${broadcast.recordingState}", expected "ended" and "unsaved"`,
           userMessage: 'There is no finished recording to save.',
         });
       }
-      await services.taskScheduler.enqueueTask({
-        ...input,
-        type: 'saveRecording',
-        audience: input.audience ?? broadcast.audience,
-      });
+      await services.taskScheduler.enqueueTask({ type: 'saveRecording', broadcastId });
     }),
 
   discardRecording: broadcastProcedure.mutation(async ({ ctx: { services, callerId }, input }) => {

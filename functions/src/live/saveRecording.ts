@@ -1,22 +1,15 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { postDetailsSchema, type NewUpload } from '@/domain/media/mediaSchemas';
-import { getStagingKey } from '@/domain/media/storageKeys';
-import type { Audience } from '@/domain/visibility/audience';
-import { AccessReader } from '../access/AccessReader';
-import { enqueueProcessing } from '../media/processingAttempts';
-import { writeMedia } from '../media/writeMedia';
-import { withTemporaryDirectory } from '../rendering/withTemporaryDirectory';
-import type { ServerServices } from '../services/interfaces/ServerServices';
-import { createUpload } from '../uploads/createUpload';
 import { getBroadcasts } from './broadcastDocuments';
 import { createRecordingParts } from './createRecordingParts';
-
-export interface RecordingRequest {
-  broadcastId: string;
-  audience: Audience;
-  watermarkText: string | null;
-}
+import { postDetailsSchema, type NewUpload } from '@/domain/media/mediaSchemas';
+import { getStagingKey } from '@/domain/media/storageKeys';
+import { AccessReader } from '@/functions/src/access/AccessReader';
+import { enqueueProcessing } from '@/functions/src/media/processingAttempts';
+import { writeMedia } from '@/functions/src/media/writeMedia';
+import { withTemporaryDirectory } from '@/functions/src/rendering/withTemporaryDirectory';
+import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
+import { createUpload } from '@/functions/src/uploads/createUpload';
 
 /** Hands a local file to the pipeline that processes uploads. */
 async function submitPart(
@@ -38,14 +31,15 @@ async function submitPart(
 }
 
 /** Makes one post of a broadcast's recording, with an item for each part. */
-export async function saveRecording(
-  services: ServerServices,
-  { broadcastId, audience, watermarkText }: RecordingRequest,
-): Promise<void> {
+export async function saveRecording(services: ServerServices, broadcastId: string): Promise<void> {
   const broadcastRef = getBroadcasts(services.firestore).doc(broadcastId);
   const broadcast = (await broadcastRef.get()).data();
-  if (broadcast?.recordingState !== 'saving' || !broadcast.savedPostId) return;
-  const { ownerId, title, savedPostId: postId } = broadcast;
+  if (broadcast?.recordingState !== 'saving' || !broadcast.saveRequest) return;
+  const {
+    ownerId,
+    title,
+    saveRequest: { postId, audience, watermarkText },
+  } = broadcast;
   if (!(await new AccessReader(services, ownerId).readOwnerAccess(ownerId))) return;
 
   await services.liveGateway.closeStream(broadcastId);

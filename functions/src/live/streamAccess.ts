@@ -1,14 +1,14 @@
 import { hash, randomBytes } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { getParticipants } from './broadcastDocuments';
+import { readVisibleBroadcast } from './broadcastViews';
 import { idSchema } from '@/domain/identifiers';
 import { STREAM_TOKEN_LIFETIME_SEC } from '@/domain/limits';
 import type { StreamAccess, StreamAction } from '@/domain/live/broadcasts';
-import { AccessReader } from '../access/AccessReader';
-import { createNotFoundError } from '../api/errors';
-import type { ServerServices } from '../services/interfaces/ServerServices';
-import { getParticipants } from './broadcastDocuments';
-import { readVisibleBroadcast } from './broadcastViews';
+import { AccessReader } from '@/functions/src/access/AccessReader';
+import { createNotFoundError } from '@/functions/src/api/errors';
+import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 /** The fields of MediaMTX's authorisation request that the decision uses. `id` identifies the connection. */
 export const streamRequestSchema = z.object({

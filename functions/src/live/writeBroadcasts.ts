@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { Transaction } from 'firebase-admin/firestore';
-import { BROADCAST_TIMEOUT_SEC, MAX_BROADCAST_HOURS } from '@/domain/limits';
-import type { BroadcastValues } from '@/domain/live/broadcasts';
-import { AccessReader } from '../access/AccessReader';
-import { ApiError, createNotFoundError } from '../api/errors';
-import { deleteQueryResults } from '../firestore/deleteQueryResults';
-import type { ServerServices } from '../services/interfaces/ServerServices';
 import {
   getBroadcasts,
   getLatestBroadcastRef,
@@ -14,6 +8,12 @@ import {
   type BroadcastDocument,
 } from './broadcastDocuments';
 import { requireVisibleBroadcast } from './broadcastViews';
+import { BROADCAST_TIMEOUT_SEC, MAX_BROADCAST_HOURS } from '@/domain/limits';
+import type { BroadcastValues } from '@/domain/live/broadcasts';
+import { AccessReader } from '@/functions/src/access/AccessReader';
+import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
+import { deleteQueryResults } from '@/functions/src/firestore/deleteQueryResults';
+import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 export interface OwnBroadcast {
   ownerId: string;
@@ -77,7 +77,7 @@ export async function createBroadcast(
       endedAtMs: null,
       hostSeenAtMs: nowMs,
       recordingState: 'unsaved',
-      savedPostId: null,
+      saveRequest: null,
     });
   await services.taskScheduler.enqueueTask({ type: 'monitorBroadcast', broadcastId: id });
   return id;

@@ -3,10 +3,10 @@ import type { ReportTarget } from '@/domain/reports/reports';
 import type { AccessReader } from '@/functions/src/access/AccessReader';
 import { getComments } from '@/functions/src/engagement/engagementDocuments';
 import { requireListedMedia } from '@/functions/src/engagement/readEngagement';
+import { readCoverMedia, readVisibleEvent } from '@/functions/src/events/eventViews';
+import { readVisibleBroadcast } from '@/functions/src/live/broadcastViews';
 import { readMediaWithOwner } from '@/functions/src/media/readMediaWithOwner';
 import { getMessages } from '@/functions/src/messages/conversationDocuments';
-import { readCoverMedia, readVisibleEvent } from '../events/eventViews';
-import { readVisibleBroadcast } from '../live/broadcastViews';
 
 /** What the reporter saw. */
 export interface Evidence {

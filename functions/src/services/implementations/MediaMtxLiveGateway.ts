@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import type { StreamAction } from '@/domain/live/broadcasts';
-import type { LiveGateway } from '../interfaces/LiveGateway';
+import type { LiveGateway } from '@/functions/src/services/interfaces/LiveGateway';
 
 const CONTROL_TIMEOUT_MS = 20_000;
 const DOWNLOAD_TIMEOUT_MS = 600_000;

@@ -1,0 +1,56 @@
+import { render, waitFor } from '@testing-library/react-native';
+import { mediaDevices } from 'react-native-webrtc';
+import { webRtcLiveService } from '../webRtcLiveService';
+
+jest.mock('react-native-webrtc', () => ({ mediaDevices: { getUserMedia: jest.fn() }, RTCView: 'RTCView' }));
+
+const { Publisher } = webRtcLiveService;
+
+async function renderPublisher() {
+  const audioTrack = { enabled: true };
+  const videoTrack = {
+    getSettings: () => ({ facingMode: 'user' }),
+    applyConstraints: jest.fn(async () => undefined),
+  };
+  const stream = {
+    getAudioTracks: () => [audioTrack],
+    getVideoTracks: () => [videoTrack],
+    toURL: () => 'camera',
+    release: jest.fn(),
+  };
+  mediaDevices.getUserMedia.mockResolvedValue(stream);
+  const createElement = (props = {}) => <Publisher access={null} facing="front" isMuted={false} {...props} />;
+  const view = render(createElement());
+  await waitFor(() => expect(view.toJSON()).not.toBeNull());
+  return {
+    audioTrack,
+    videoTrack,
+    stream,
+    unmount: view.unmount,
+    setProps: (props) => view.rerender(createElement(props)),
+  };
+}
+
+test('muting disables the audio track', async () => {
+  const { audioTrack, setProps } = await renderPublisher();
+
+  setProps({ isMuted: true });
+
+  expect(audioTrack.enabled).toBe(false);
+});
+
+test('flipping turns the same track to the other camera', async () => {
+  const { videoTrack, setProps } = await renderPublisher();
+
+  setProps({ facing: 'back' });
+
+  expect(videoTrack.applyConstraints.mock.calls).toMatchObject([[{ facingMode: 'environment' }]]);
+});
+
+test('leaving releases the camera', async () => {
+  const { stream, unmount } = await renderPublisher();
+
+  unmount();
+
+  await waitFor(() => expect(stream.release).toHaveBeenCalledTimes(1));
+});
