@@ -22,7 +22,7 @@ import { apiRouter } from '@/functions/src/api/apiRouter';
 import { PERIODIC_JOBS } from '@/functions/src/tasks/periodicJobs';
 
 /** Has `actor` use every feature towards `other`. Returns the ids of what `actor` made. */
-async function useEveryFeature(actor, other, otherMediaId) {
+async function exerciseEveryFeature(actor, other, otherMediaId) {
   const individuals = { privacy: 'individuals', circleIds: [], accountIds: [other.id] };
   await actor.api.accounts.updateProfile({
     displayName: actor.handle,
@@ -92,8 +92,8 @@ async function createActiveAccount() {
     await publishPost(member, { keywords: ['dunes'] }),
     await publishPost(friend),
   ];
-  const { ids } = await useEveryFeature(member, friend, friendPost.mediaId);
-  const { eventId: friendEventId } = await useEveryFeature(friend, member, memberPost.mediaId);
+  const { ids } = await exerciseEveryFeature(member, friend, friendPost.mediaId);
+  const { eventId: friendEventId } = await exerciseEveryFeature(friend, member, memberPost.mediaId);
   return {
     member,
     friend,

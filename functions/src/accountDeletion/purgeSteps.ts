@@ -112,6 +112,7 @@ const removeMedia: RemoveDocument = (services, { id }) => purgeMedia(services, i
 export const PURGE_STEPS: PurgeStep[] = [
   createSingleStep(deleteLogin),
   createSingleStep(deleteAccountBroadcasts),
+  createGroupStep('participants', 'accountId'),
   createCollectionStep('pushTokens', 'accountId'),
   createCollectionStep('searchEntries', 'accountId'),
   createSingleStep(deleteAccountEvents),

@@ -7,7 +7,9 @@ import { getConversations, getMessages } from '@/functions/src/messages/conversa
 import type { ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
 
 function formatRecord(record: object): string {
-  return JSON.stringify(record, (_, value: unknown) => (value instanceof Timestamp ? value.toDate() : value));
+  return JSON.stringify(record, (_, value: unknown) =>
+    value instanceof Timestamp ? value.toDate().toISOString() : value,
+  );
 }
 
 async function* formatJsonArray(records: AsyncIterable<object> | object[]): AsyncIterable<string> {

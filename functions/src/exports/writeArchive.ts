@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
 
@@ -23,6 +24,6 @@ export async function writeArchive(
     });
   }
   zip.end();
-  await objectStore.writeStream(key, output, 'application/zip');
+  await Promise.all([finished(output), objectStore.writeStream(key, output, 'application/zip')]);
   return (await objectStore.getByteCount(key)) ?? 0;
 }

@@ -24,6 +24,7 @@ export interface BroadcastDocument extends BroadcastValues {
 
 /** An account that has asked for the stream. */
 export interface ParticipantDocument {
+  accountId: string;
   tokenHash: string;
   tokenExpiresAtMs: number;
   connectionIds?: string[];

@@ -46,7 +46,7 @@ export async function createStreamAccess(
   const tokenExpiresAtMs = services.getCurrentTime().getTime() + STREAM_TOKEN_LIFETIME_SEC * 1000;
   await getParticipants(services.firestore, broadcastId)
     .doc(accountId)
-    .set({ tokenHash: hash('sha256', token), tokenExpiresAtMs }, { merge: true });
+    .set({ accountId, tokenHash: hash('sha256', token), tokenExpiresAtMs }, { merge: true });
   return { url: services.liveGateway.getStreamUrl(broadcastId, action), token };
 }
 

@@ -130,7 +130,9 @@ export async function recordHeartbeat(
     );
   } else {
     const seenAtMs = isConnected ? services.getCurrentTime().getTime() : 0;
-    await getParticipants(services.firestore, broadcastId).doc(accountId).set({ seenAtMs }, { merge: true });
+    await getParticipants(services.firestore, broadcastId)
+      .doc(accountId)
+      .set({ accountId, seenAtMs }, { merge: true });
   }
 }
 
