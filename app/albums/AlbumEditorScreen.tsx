@@ -28,6 +28,7 @@ export function AlbumEditorScreen({ navigation, route }: MemberScreenProps<'Albu
     defaultValues: {
       title: album?.title ?? '',
       isPortfolio: album?.isPortfolio ?? false,
+      isDownloadEnabled: album?.isDownloadEnabled ?? false,
       audience: album?.audience ?? defaultAudience,
     },
   });
@@ -59,11 +60,11 @@ export function AlbumEditorScreen({ navigation, route }: MemberScreenProps<'Albu
           placeholder="Still water"
           autoFocus={!album}
         />
-        <Controller
-          control={control}
-          name="isPortfolio"
-          render={({ field }) => (
-            <OptionGroup>
+        <OptionGroup>
+          <Controller
+            control={control}
+            name="isPortfolio"
+            render={({ field }) => (
               <ToggleRow
                 icon="ribbon-outline"
                 label="Portfolio"
@@ -71,9 +72,22 @@ export function AlbumEditorScreen({ navigation, route }: MemberScreenProps<'Albu
                 isOn={field.value}
                 onChange={field.onChange}
               />
-            </OptionGroup>
-          )}
-        />
+            )}
+          />
+          <Controller
+            control={control}
+            name="isDownloadEnabled"
+            render={({ field }) => (
+              <ToggleRow
+                icon="download-outline"
+                label="Allow downloads"
+                description="Anyone who can see an item can save a full-size copy, with its watermark and without metadata."
+                isOn={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </OptionGroup>
         <Controller
           control={control}
           name="audience"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { MemberScreenProps } from '@/app/navigation/routes';
 import { AlbumHeader } from '@/components/albums/AlbumHeader';
 import { AlbumMenu } from '@/components/albums/AlbumMenu';
+import { DownloadAlbumButton } from '@/components/downloads/DownloadAlbumButton';
 import { JournalList } from '@/components/journal/JournalList';
 import { JournalSkeleton } from '@/components/journal/JournalSkeleton';
 import { RepostStrip } from '@/components/shares/RepostStrip';
@@ -19,7 +20,13 @@ export function AlbumScreen({ route }: MemberScreenProps<'Album'>): ReactElement
     <Screen>
       <ScreenHeader
         title={viewAs ? 'Preview' : data ? `@${data.owner.handle}` : 'Album'}
-        actions={data?.album.audience && <AlbumMenu album={data.album} />}
+        actions={
+          data?.album.audience ? (
+            <AlbumMenu album={data.album} />
+          ) : (
+            data?.album.isDownloadEnabled && <DownloadAlbumButton album={data.album} viewAs={viewAs} />
+          )
+        }
       />
       <OfflineBanner />
       <QueryBoundary query={albumQuery} loadingView={<JournalSkeleton />}>
@@ -27,6 +34,7 @@ export function AlbumScreen({ route }: MemberScreenProps<'Album'>): ReactElement
           <JournalList
             owner={owner}
             albumId={albumId}
+            isDownloadEnabled={album.isDownloadEnabled}
             viewAs={viewAs}
             header={
               <>

@@ -16,7 +16,12 @@ export function AlbumHeader({ album }: { album: AlbumView }): ReactElement {
         {album.title}
       </Text>
       <Text variant="footnote" color="textSecondary">
-        {joinDetails(album.isPortfolio && 'Portfolio', formatCount(album.mediaCount, 'item'), audienceLabel)}
+        {joinDetails(
+          album.isPortfolio && 'Portfolio',
+          formatCount(album.mediaCount, 'item'),
+          audienceLabel,
+          album.isDownloadEnabled && 'Downloads on',
+        )}
       </Text>
     </View>
   );

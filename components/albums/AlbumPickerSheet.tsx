@@ -113,7 +113,7 @@ export function AlbumPickerSheet({
           mutation={createMutation}
           onSubmit={(title) =>
             createMutation.mutate(
-              { title, audience: newAlbumAudience, isPortfolio: false },
+              { title, audience: newAlbumAudience, isPortfolio: false, isDownloadEnabled: false },
               { onSuccess: selectAlbum },
             )
           }

@@ -5,11 +5,13 @@ import { DayHeading } from './DayHeading';
 import { JournalEmptyState } from './JournalEmptyState';
 import { JournalSkeleton } from './JournalSkeleton';
 import { PendingTile } from './PendingTile';
+import { DownloadSelectionBar } from '@/components/downloads/DownloadSelectionBar';
 import { MediaRow } from '@/components/media/MediaRow';
 import { MediaTile } from '@/components/media/MediaTile';
 import { JournalSelectionBar } from '@/components/mediaEdits/JournalSelectionBar';
 import type { ProfileTabProps } from '@/components/profile/ProfileTabProps';
 import { PagedList } from '@/components/ui/PagedList';
+import type { JournalCriteria } from '@/domain/journal/journalCriteria';
 import { isPendingItem, useJournalItems, type JournalItem } from '@/hooks/journal/useJournalItems';
 import { useMediaListQuery } from '@/hooks/media/useMediaQueries';
 import { useMediaSelection } from '@/hooks/mediaEdits/useMediaSelection';
@@ -17,24 +19,42 @@ import { useSession } from '@/hooks/session/useSession';
 import { createJournalRows } from '@/lib/journal/journalRows';
 import type { Dimensions } from '@/lib/layout/justifiedRows';
 
+interface JournalListProps extends ProfileTabProps {
+  albumId?: string;
+  /** Lets a visitor select items, to save them. */
+  isDownloadEnabled?: boolean;
+  criteria?: JournalCriteria;
+  /** Follows `header`, unless the whole journal is empty. */
+  toolbar?: ReactElement;
+  /** Shown when `criteria` match nothing. */
+  noMatchView?: ReactElement;
+}
+
 /** A journal or, with `albumId`, one album of it. Its owner can select items. */
 export function JournalList({
   owner,
   albumId,
+  isDownloadEnabled = false,
+  criteria = {},
+  toolbar,
+  noMatchView,
   viewAs,
   header,
   onRefresh,
-}: ProfileTabProps & { albumId?: string }): ReactElement {
+}: JournalListProps): ReactElement {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const isOwner = useSession().accountId === owner.id && !viewAs;
-  const filter = { ownerId: owner.id, albumId, viewAs };
+  const filter = { ownerId: owner.id, albumId, viewAs, ...criteria };
+  const hasCriteria = Object.values(criteria).some(Boolean);
   const mediaQuery = useMediaListQuery(filter);
   const selection = useMediaSelection(mediaQuery.items);
-  const items = useJournalItems(mediaQuery.items, isOwner && !albumId);
+  const items = useJournalItems(mediaQuery.items, isOwner && !albumId && !hasCriteria);
   const { hasNextPage } = mediaQuery.query;
   const rows = useMemo(() => createJournalRows(items, width, hasNextPage), [items, width, hasNextPage]);
-  const canStartSelection = isOwner && !selection.isActive;
+  const canSelect = isOwner || isDownloadEnabled;
+  const SelectionActions = isOwner ? JournalSelectionBar : DownloadSelectionBar;
+  const canStartSelection = canSelect && !selection.isActive;
 
   function renderTile(item: JournalItem, size: Dimensions): ReactElement {
     if (isPendingItem(item)) return <PendingTile item={item} {...size} />;
@@ -46,7 +66,7 @@ export function JournalList({
         {...size}
         isSelected={selection.isActive ? selection.isSelected(item.id) : undefined}
         onPress={selection.isActive ? toggleItem : openViewer}
-        onLongPress={isOwner ? toggleItem : undefined}
+        onLongPress={canSelect ? toggleItem : undefined}
       />
     );
   }
@@ -56,7 +76,12 @@ export function JournalList({
       <PagedList
         pagedQuery={mediaQuery}
         rows={rows}
-        header={header}
+        header={
+          <>
+            {header}
+            {(hasCriteria || rows.length > 0) && toolbar}
+          </>
+        }
         onRefresh={onRefresh}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
@@ -72,9 +97,13 @@ export function JournalList({
           )
         }
         loadingView={<JournalSkeleton />}
-        emptyView={<JournalEmptyState ownerName={owner.displayName} isOwner={isOwner} isAlbum={!!albumId} />}
+        emptyView={
+          (hasCriteria && noMatchView) || (
+            <JournalEmptyState ownerName={owner.displayName} isOwner={isOwner} isAlbum={!!albumId} />
+          )
+        }
       />
-      {selection.isActive && <JournalSelectionBar selection={selection} />}
+      {selection.isActive && <SelectionActions selection={selection} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { ProfileHeader } from './ProfileHeader';
 import type { ProfileTabProps } from './ProfileTabProps';
 import { AlbumList } from '@/components/albums/AlbumList';
 import { HostEventList } from '@/components/events/HostEventList';
-import { JournalList } from '@/components/journal/JournalList';
+import { JournalTab } from '@/components/journal/JournalTab';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import type { ProfileView } from '@/domain/accounts/accountViews';
 import { useSession } from '@/hooks/session/useSession';
@@ -14,7 +14,7 @@ const TAB_LABELS = { journal: 'Journal', albums: 'Albums', events: 'Events' };
 type ProfileTab = keyof typeof TAB_LABELS;
 
 const TAB_LISTS: Record<ProfileTab, (props: ProfileTabProps) => ReactElement> = {
-  journal: JournalList,
+  journal: JournalTab,
   albums: AlbumList,
   events: HostEventList,
 };

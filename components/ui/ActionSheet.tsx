@@ -11,6 +11,8 @@ export interface Confirmation {
   /** Says what is lost. */
   message: string;
   confirmLabel: string;
+  /** Defaults to `danger`. */
+  confirmVariant?: 'danger' | 'primary';
 }
 
 export interface SheetAction {
@@ -48,6 +50,7 @@ export function useDeferredAction(onClose: () => void): {
 function ConfirmationBody({
   message,
   confirmLabel,
+  confirmVariant = 'danger',
   onConfirm,
   onCancel,
 }: Confirmation & { onConfirm: () => void; onCancel: () => void }): ReactElement {
@@ -56,7 +59,7 @@ function ConfirmationBody({
       <Text color="textSecondary" isCentered>
         {message}
       </Text>
-      <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
+      <Button label={confirmLabel} variant={confirmVariant} onPress={onConfirm} />
       <Button label="Cancel" variant="secondary" onPress={onCancel} />
     </>
   );

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useRenditionActions } from './useRenditionActions';
+import { DownloadSheet } from '@/components/downloads/DownloadSheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { DELETED_MEDIA_RETENTION_DAYS } from '@/domain/limits';
 import { getMediaLink } from '@/domain/links/appLinks';
 import type { MediaView } from '@/domain/media/mediaViews';
+import { useDownload } from '@/hooks/downloads/useDownload';
 import { copyLink } from '@/hooks/links/copyLink';
 import { useSaveOriginalMutation } from '@/hooks/media/useMediaMutations';
 import { useSelectionMutation } from '@/hooks/mediaEdits/useMediaEdits';
@@ -17,12 +19,20 @@ export function ViewerMenu({ media }: { media: MediaView }): ReactElement {
   const menu = useDisclosure();
   const deleteMutation = useSelectionMutation('deleteSelection');
   const saveMutation = useSaveOriginalMutation();
+  const download = useDownload();
   const renditionActions = useRenditionActions(media);
   const { id: mediaId, ownerDetails } = media;
 
   const actions: SheetAction[] = [
     { label: 'Copy link', icon: 'link-outline', onPress: () => copyLink(getMediaLink(mediaId)) },
   ];
+  if (!ownerDetails && media.isDownloadable) {
+    actions.push({
+      label: 'Save to library',
+      icon: 'download-outline',
+      onPress: () => download.startDownload({ items: [media] }),
+    });
+  }
   if (ownerDetails && media.purpose === 'post') {
     const saveAction: SheetAction = {
       label: 'Save original',
@@ -56,6 +66,7 @@ export function ViewerMenu({ media }: { media: MediaView }): ReactElement {
     <>
       <IconButton icon="ellipsis-horizontal" label="More" onPress={menu.onOpen} />
       <ActionSheet {...menu} actions={actions} />
+      <DownloadSheet download={download} />
     </>
   );
 }

@@ -51,6 +51,7 @@ export async function seedPrivacy(
   );
   const proofsId = await seedAlbum(ridgeline, {
     title: 'Client proofs',
+    isDownloadEnabled: true,
     audience: { privacy: 'circle', circleIds: [clientsId] },
   });
   await seedAlbum(ridgeline, { title: 'After dark', audience: { privacy: 'public' }, isPortfolio: true }, [

@@ -10,6 +10,7 @@ export const newAlbumSchema = z.object({
   title: albumTitleSchema,
   audience: audienceSchema,
   isPortfolio: z.boolean().default(false),
+  isDownloadEnabled: z.boolean().default(false),
 });
 export type AlbumValues = z.infer<typeof newAlbumSchema>;
 
@@ -19,6 +20,7 @@ export const albumChangesSchema = z
     title: albumTitleSchema,
     audience: audienceSchema,
     isPortfolio: z.boolean(),
+    isDownloadEnabled: z.boolean(),
     coverMediaId: idSchema.nullable(),
   })
   .partial();

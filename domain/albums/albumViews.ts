@@ -15,6 +15,7 @@ export interface AlbumView {
   title: string;
   privacy: PrivacyLevel;
   isPortfolio: boolean;
+  isDownloadEnabled: boolean;
   mediaCount: number;
   cover: MediaView | null;
   /** Null for everyone but the owner. */

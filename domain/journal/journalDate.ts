@@ -43,3 +43,8 @@ export function createJournalSortKey(position: JournalPosition): string {
     position.mediaId,
   ].join('_');
 }
+
+/** Returns a key above every sort key of `journalDate` and below those of later dates. */
+export function getDateCursor(journalDate: string): string {
+  return `${journalDate}~`;
+}

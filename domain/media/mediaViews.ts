@@ -66,6 +66,8 @@ export interface MediaView {
   keywords: string[];
   locationName: string;
   privacy: PrivacyLevel;
+  /** A photo or video in an album that has downloads on. */
+  isDownloadable: boolean;
   journalDate: string;
   uploadedAtMs: number;
   ownerDetails: OwnerMediaDetails | null;

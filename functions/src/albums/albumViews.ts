@@ -32,7 +32,7 @@ export async function createAlbumView(
   album: AlbumDocument | undefined,
 ): Promise<AlbumView | null> {
   if (!album || album.deletedAt || !(await reader.canViewContent(album))) return null;
-  const { ownerId, title, audience, isPortfolio } = album;
+  const { ownerId, title, audience, isPortfolio, isDownloadEnabled } = album;
   const counts = await reader.readDocument(getAlbumCountsRef(reader.services.firestore, ownerId, albumId));
   const { mediaCount } = await readVisibleGroups(reader, ownerId, counts?.accessGroups ?? {});
   return {
@@ -41,6 +41,7 @@ export async function createAlbumView(
     title,
     privacy: audience.privacy,
     isPortfolio,
+    isDownloadEnabled,
     mediaCount,
     cover: mediaCount > 0 ? await readCover(reader, albumId, album) : null,
     audience: reader.viewerId === ownerId ? audience : null,

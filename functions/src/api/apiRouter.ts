@@ -4,6 +4,7 @@ import { accountsRouter } from '@/functions/src/accounts/accountsRouter';
 import { albumsRouter } from '@/functions/src/albums/albumsRouter';
 import { blocksRouter } from '@/functions/src/blocks/blocksRouter';
 import { circlesRouter } from '@/functions/src/circles/circlesRouter';
+import { downloadsRouter } from '@/functions/src/downloads/downloadsRouter';
 import { engagementRouter } from '@/functions/src/engagement/engagementRouter';
 import { eventsRouter } from '@/functions/src/events/eventsRouter';
 import { exportsRouter } from '@/functions/src/exports/exportsRouter';
@@ -27,6 +28,7 @@ export const apiRouter = createRouter({
   albums: albumsRouter,
   blocks: blocksRouter,
   circles: circlesRouter,
+  downloads: downloadsRouter,
   engagement: engagementRouter,
   events: eventsRouter,
   exports: exportsRouter,

@@ -73,6 +73,7 @@ export function createRecordEntries(firestore: Firestore, accountId: string): Ar
       'title',
       'audience',
       'isPortfolio',
+      'isDownloadEnabled',
       'coverMediaId',
       'createdAt',
       'deletedAt',

@@ -1,5 +1,7 @@
 import { getMediaCollection } from './mediaDocuments';
 import { createMediaView } from './mediaViews';
+import { getKeywordTerms, type JournalCriteria } from '@/domain/journal/journalCriteria';
+import { getDateCursor } from '@/domain/journal/journalDate';
 import { MEDIA_PAGE_SIZE } from '@/domain/limits';
 import type { MediaView } from '@/domain/media/mediaViews';
 import type { Page } from '@/domain/pagination';
@@ -9,7 +11,7 @@ import { getAlbums } from '@/functions/src/albums/albumDocuments';
 import { createNotFoundError } from '@/functions/src/api/errors';
 import { readPage } from '@/functions/src/firestore/readPage';
 
-interface MediaListOptions {
+interface MediaListOptions extends JournalCriteria {
   ownerId: string;
   postId?: string;
   albumId?: string;
@@ -26,7 +28,16 @@ async function requireVisibleAlbumId(reader: AccessReader, albumId: string): Pro
 /** Lists the items of a journal, or of one post or album in it, that the reader's viewer may see. */
 export async function listMedia(
   reader: AccessReader,
-  { ownerId, postId, albumId, cursor, pageSize = MEDIA_PAGE_SIZE }: MediaListOptions,
+  {
+    ownerId,
+    postId,
+    albumId,
+    kind,
+    keyword = '',
+    startDate,
+    cursor,
+    pageSize = MEDIA_PAGE_SIZE,
+  }: MediaListOptions,
 ): Promise<Page<MediaView>> {
   const { viewer } = await reader.requireOwnerAccess(ownerId);
   let query = getMediaCollection(reader.services.firestore)
@@ -34,12 +45,28 @@ export async function listMedia(
     .where('isListed', '==', true);
   if (postId) query = query.where('postId', '==', postId);
   else if (albumId) query = query.where('albumId', '==', await requireVisibleAlbumId(reader, albumId));
-  if (viewer.id !== ownerId) query = query.where('audienceKeys', 'array-contains-any', getViewerKeys(viewer));
+
+  // The indexes narrow a whole journal by one term or by kind. Every criterion is checked again on each document.
+  const terms = getKeywordTerms([keyword]);
+  const isWholeJournal = !postId && !albumId;
+  if (isWholeJournal && terms.length > 0) {
+    // A query can have only one array filter, so this one goes without `audienceKeys`.
+    query = query.where('keywordTerms', 'array-contains', terms[0]);
+  } else {
+    if (isWholeJournal && kind) query = query.where('kind', '==', kind);
+    if (viewer.id !== ownerId)
+      query = query.where('audienceKeys', 'array-contains-any', getViewerKeys(viewer));
+  }
 
   return readPage({
     query: query.orderBy('sortKey', 'desc'),
-    cursor,
+    cursor: cursor ?? (startDate && getDateCursor(startDate)),
     pageSize,
-    createItem: (snapshot) => createMediaView(reader, reader.keepDocument(snapshot)),
+    createItem: async (snapshot) => {
+      const media = reader.keepDocument(snapshot);
+      const isMatch =
+        (!kind || media.kind === kind) && terms.every((term) => media.keywordTerms.includes(term));
+      return isMatch ? createMediaView(reader, media) : null;
+    },
   });
 }

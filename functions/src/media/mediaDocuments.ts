@@ -19,6 +19,11 @@ export interface SourceKeys {
   editedKey: string | null;
 }
 
+export type StoredDownload =
+  | { status: 'preparing'; requestedAtMs: number }
+  | { status: 'failed' }
+  | { status: 'ready'; key: string; extension: string };
+
 /** What processing produces. `width` and `height` are the source file's, with its orientation applied. */
 export interface MediaOutput extends SourceKeys, CaptureMetadata {
   /** Detected from the content. */
@@ -35,6 +40,8 @@ export interface MediaOutput extends SourceKeys, CaptureMetadata {
   height: number;
   thumbHash: string;
   renditions: Record<RenditionName, StoredRendition>;
+  /** The full-size copy for an album's audience. Absent until one is requested, and discarded with the renditions. */
+  download?: StoredDownload;
 }
 
 export interface MediaFields extends PostDetails, EngagementFields {
@@ -69,6 +76,8 @@ export interface MediaDocument extends MediaFields {
   audienceKeys: string[];
   /** The search words of a listed public item's keywords. */
   publicKeywords: string[];
+  /** For the journal's keyword filter. */
+  keywordTerms: string[];
 }
 
 export interface PostDocument {

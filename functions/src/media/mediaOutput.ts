@@ -4,8 +4,11 @@ import { renderOutput } from './renderOutput';
 import { getMediaPrefix, getStagingKey, type FileRole } from '@/domain/media/storageKeys';
 import type { ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
 
-export function listRenditionKeys(output: MediaOutput): string[] {
-  return Object.values(output.renditions).map((rendition) => rendition.key);
+/** Includes the download, which carries the same watermark and edit. */
+export function listRenditionKeys({ renditions, download }: MediaOutput): string[] {
+  return [...Object.values(renditions), ...(download?.status === 'ready' ? [download] : [])].map(
+    ({ key }) => key,
+  );
 }
 
 /** Every object that an output refers to. */

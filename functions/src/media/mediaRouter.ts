@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { listJournalDates } from './listJournalDates';
 import { listMedia } from './listMedia';
 import { getMediaCollection } from './mediaDocuments';
 import { createMediaView } from './mediaViews';
 import { readMediaWithOwner } from './readMediaWithOwner';
 import { signFile } from './signFile';
 import { idSchema } from '@/domain/identifiers';
+import { journalCriteriaSchema, journalMonthSchema } from '@/domain/journal/journalCriteria';
 import { getMediaIdFromKey, STORAGE_KEY_PATTERN } from '@/domain/media/storageKeys';
 import { cursorSchema } from '@/domain/pagination';
 import { previewViewerSchema } from '@/domain/visibility/previewViewer';
@@ -19,7 +21,7 @@ const mediaInputSchema = z.object({ mediaId: idSchema });
 export const mediaRouter = createRouter({
   listMedia: memberProcedure
     .input(
-      z.object({
+      journalCriteriaSchema.extend({
         ownerId: idSchema,
         postId: idSchema.optional(),
         albumId: idSchema.optional(),
@@ -28,6 +30,10 @@ export const mediaRouter = createRouter({
       }),
     )
     .query(async ({ ctx, input }) => listMedia(await createProfileReader(ctx, input.viewAs), input)),
+
+  listJournalDates: memberProcedure
+    .input(z.object({ ownerId: idSchema, month: journalMonthSchema, viewAs: previewViewerSchema.optional() }))
+    .query(async ({ ctx, input }) => listJournalDates(await createProfileReader(ctx, input.viewAs), input)),
 
   getMedia: memberProcedure.input(mediaInputSchema).query(async ({ ctx, input }) => {
     const result = await readMediaWithOwner(new AccessReader(ctx.services, ctx.callerId), input.mediaId);

@@ -4,7 +4,7 @@ import { signFile } from './signFile';
 import type { MediaView, OwnerMediaDetails, RenditionView } from '@/domain/media/mediaViews';
 import { getStricterAudience } from '@/domain/visibility/audience';
 import type { AccessReader } from '@/functions/src/access/AccessReader';
-import { getAlbums, isOwnAlbum } from '@/functions/src/albums/albumDocuments';
+import { getAlbums, isOwnAlbum, type AlbumDocument } from '@/functions/src/albums/albumDocuments';
 
 async function createRenditionView(
   reader: AccessReader,
@@ -13,16 +13,24 @@ async function createRenditionView(
   return { ...(await signFile(reader.services, key)), width, height };
 }
 
+/** Returns null outside an album, and in a deleted one. */
+async function readAlbum(
+  reader: AccessReader,
+  { albumId, ownerId }: MediaDocument,
+): Promise<AlbumDocument | null> {
+  if (!albumId) return null;
+  const album = await reader.readDocument(getAlbums(reader.services.firestore).doc(albumId));
+  return isOwnAlbum(album, ownerId) ? album : null;
+}
+
 /** An item of a deleted album is presented as outside any album, with the audience that still limits it. */
 async function readAccessDetails(
   reader: AccessReader,
   media: MediaDocument,
 ): Promise<Pick<OwnerMediaDetails, 'album' | 'audience'>> {
   const { albumId, audience } = media;
-  const album = albumId
-    ? await reader.readDocument(getAlbums(reader.services.firestore).doc(albumId))
-    : undefined;
-  if (albumId && isOwnAlbum(album, media.ownerId))
+  const album = await readAlbum(reader, media);
+  if (albumId && album)
     return { album: { id: albumId, title: album.title, audience: album.audience }, audience };
   return { album: null, audience: getStricterAudience(audience, await reader.readAlbumAudience(media)) };
 }
@@ -59,6 +67,10 @@ export async function createMediaView(
     keywords: media.keywords,
     locationName: isOwner || media.isLocationShown ? media.locationName : '',
     privacy: getStricterAudience(media.audience, await reader.readAlbumAudience(media)).privacy,
+    isDownloadable:
+      media.isListed &&
+      media.kind !== 'audio' &&
+      Boolean((await readAlbum(reader, media))?.isDownloadEnabled),
     journalDate: media.journalDate,
     uploadedAtMs: media.uploadedAt.toMillis(),
     ownerDetails: isOwner

@@ -1,5 +1,6 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { getMediaCollection, getPosts, type MediaDocument, type MediaFields } from './mediaDocuments';
+import { getKeywordTerms } from '@/domain/journal/journalCriteria';
 import { splitSearchWords } from '@/domain/search/searchTokens';
 import { getStricterAudience, type Audience } from '@/domain/visibility/audience';
 import { getAudienceKeys } from '@/domain/visibility/audienceKeys';
@@ -16,6 +17,7 @@ function addIndexFields(media: MediaFields, albumAudience: Audience | null): Med
     isListed,
     publicKeywords:
       isListed && audience.privacy === 'public' ? [...new Set(media.keywords.flatMap(splitSearchWords))] : [],
+    keywordTerms: getKeywordTerms(media.keywords),
     accessKey: getAccessKey(media),
     audienceKeys: getAudienceKeys(audience),
   };

@@ -1,5 +1,6 @@
 import type { Watermark } from './createWatermark';
 import type { AudioStream, VideoStream } from './probeRecording';
+import { MAX_RECORDING_SEC } from '@/domain/limits';
 
 const MAX_LONG_EDGE = 1920;
 const MAX_SHORT_EDGE = 1080;
@@ -12,6 +13,11 @@ const H264_ARGUMENTS =
 const BT709_ARGUMENTS = '-colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv'.split(
   ' ',
 );
+
+/** A header can understate the length. Output stops just past the limit, where the second probe refuses it. */
+const MAX_OUTPUT_SEC = MAX_RECORDING_SEC + 3;
+export const MP4_OUTPUT_ARGUMENTS =
+  `-map_metadata -1 -map_chapters -1 -t ${MAX_OUTPUT_SEC} -movflags +faststart -f mp4`.split(' ');
 
 function getScaleFactor({ width, height }: VideoStream): number {
   return Math.min(1, MAX_LONG_EDGE / Math.max(width, height), MAX_SHORT_EDGE / Math.min(width, height));

@@ -7,7 +7,13 @@ import { inspectPhoto, type PhotoInspection } from './inspectPhoto';
 import { MAX_PHOTO_PIXELS } from '@/domain/limits';
 import type { RenditionName } from '@/domain/media/mediaViews';
 
-const RENDITION_SETTINGS: Record<RenditionName, { width: number; height: number; quality: number }> = {
+type ImageName = RenditionName | 'download';
+
+/** The longest edge that each encoder accepts. */
+const MAX_EDGES = { jpeg: 65_500, webp: 16_383 };
+
+const RENDITION_SETTINGS: Record<ImageName, { width: number; height: number; quality: number }> = {
+  download: { width: Infinity, height: Infinity, quality: 95 },
   display: { width: 2560, height: 2560, quality: 85 },
   timeline: { width: 1080, height: 1440, quality: 82 },
   thumbnail: { width: 480, height: 480, quality: 80 },
@@ -46,11 +52,15 @@ function fitInside(size: Size, bounds: Size): Size {
 
 async function renderImage(
   input: Buffer,
-  name: RenditionName,
+  name: ImageName,
   { metadata, isAnimated }: PhotoInspection,
   watermarkText?: string | null,
 ): Promise<RenderedImage> {
-  const { width, height, quality } = RENDITION_SETTINGS[name];
+  // JPEG encodes several times faster than WebP, but has no transparency or animation.
+  const format = metadata.hasAlpha || isAnimated ? 'webp' : 'jpeg';
+  const { quality, ...bounds } = RENDITION_SETTINGS[name];
+  const width = Math.min(bounds.width, MAX_EDGES[format]);
+  const height = Math.min(bounds.height, MAX_EDGES[format]);
   const image = sharp(input, {
     autoOrient: true,
     animated: isAnimated && name !== 'thumbnail',
@@ -69,8 +79,6 @@ async function renderImage(
   // Keeping an RGB profile preserves wide colour. Other colour spaces are converted to sRGB.
   if (metadata.icc && metadata.space === 'srgb') image.keepIccProfile();
 
-  // JPEG encodes several times faster than WebP, but has no transparency or animation.
-  const format = metadata.hasAlpha || isAnimated ? 'webp' : 'jpeg';
   // Optimised Huffman tables save 1 to 4% of the bytes, for a fifth of the encoding's CPU time.
   const { data, info } = await image
     .toFormat(format, { quality, optimiseCoding: false })
@@ -87,14 +95,15 @@ async function createThumbHash(thumbnail: Buffer): Promise<string> {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
-async function renderDisplayImage(
+async function renderSourceImage(
   inspection: PhotoInspection,
+  name: ImageName,
   watermarkText?: string | null,
 ): Promise<RenderedImage> {
   const { format, image, metadata } = inspection;
   try {
     const input = format === 'heic' ? await convertHeicToPng(image, metadata) : image;
-    return await renderImage(input, 'display', inspection, watermarkText);
+    return await renderImage(input, name, inspection, watermarkText);
   } catch (cause) {
     throw new MediaRejectedError('corruptFile', `the ${format} image data is unreadable`, {
       cause,
@@ -102,10 +111,18 @@ async function renderDisplayImage(
   }
 }
 
+/** Encodes the photo again at its own resolution, without metadata. */
+export async function renderFullSizePhoto(
+  file: Buffer,
+  watermarkText: string | null,
+): Promise<RenderedImage> {
+  return renderSourceImage(await inspectPhoto(file), 'download', watermarkText);
+}
+
 /** Decodes the original once and renders each smaller size from the previous one, watermark included. */
 export async function renderPhoto(file: Buffer, watermarkText?: string | null): Promise<RenderedPhoto> {
   const inspection = await inspectPhoto(file);
-  const display = await renderDisplayImage(inspection, watermarkText);
+  const display = await renderSourceImage(inspection, 'display', watermarkText);
   const timeline = await renderImage(display.data, 'timeline', inspection);
   const thumbnail = await renderImage(timeline.data, 'thumbnail', inspection);
   return {

@@ -2,16 +2,18 @@ import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MediaRejectedError } from './MediaRejectedError';
 import { createWatermark } from './createWatermark';
-import { getAudioArguments, getTranscodedSize, getVideoArguments } from './encodingArguments';
+import {
+  getAudioArguments,
+  getTranscodedSize,
+  getVideoArguments,
+  MP4_OUTPUT_ARGUMENTS,
+} from './encodingArguments';
 import { probeRecording, type VideoStream } from './probeRecording';
 import { renderPhoto, type RenderedImage } from './renderPhoto';
 import { ENCODE_TIMEOUT_SEC, getInputArguments, runFfmpeg } from './runFfmpeg';
 import { drawWaveformPoster, readWaveformPeaks } from './waveform';
-import { MAX_RECORDING_SEC } from '@/domain/limits';
 import { getByteCountRejection } from '@/domain/media/mediaFailures';
 
-/** A header can understate the length. Output stops just past the limit, where the second probe refuses it. */
-const MAX_OUTPUT_SEC = MAX_RECORDING_SEC + 3;
 /** Live recordings can start this long before their first keyframe. */
 const MAX_LOST_DURATION_SEC = 2.5;
 const POSTER_CANDIDATE_COUNT = 12;
@@ -78,7 +80,7 @@ export async function renderRecording(
     ...['-nostdin', '-y', ...getInputArguments(inputPath)],
     ...(video ? await prepareVideoArguments(video, options) : []),
     ...(input.audio ? getAudioArguments(input.audio) : []),
-    ...`-map_metadata -1 -map_chapters -1 -t ${MAX_OUTPUT_SEC} -movflags +faststart -f mp4`.split(' '),
+    ...MP4_OUTPUT_ARGUMENTS,
     `file:${displayPath}`,
   ];
   await runFfmpeg('ffmpeg', args, ENCODE_TIMEOUT_SEC);

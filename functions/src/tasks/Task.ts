@@ -2,6 +2,7 @@ import type { AccountDeletionTask } from '@/functions/src/accountDeletion/accoun
 import type { AlbumTask } from '@/functions/src/albums/albumTasks';
 import type { BlockTask } from '@/functions/src/blocks/blockTasks';
 import type { CircleTask } from '@/functions/src/circles/circleTasks';
+import type { DownloadTask } from '@/functions/src/downloads/downloadTasks';
 import type { EventTask } from '@/functions/src/events/eventTasks';
 import type { ExportTask } from '@/functions/src/exports/exportTasks';
 import type { LiveTask } from '@/functions/src/live/liveTasks';
@@ -15,6 +16,7 @@ export type Task =
   | AlbumTask
   | BlockTask
   | CircleTask
+  | DownloadTask
   | EventTask
   | LiveTask
   | AccountDeletionTask

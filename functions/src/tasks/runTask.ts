@@ -4,6 +4,7 @@ import { accountDeletionTaskHandlers } from '@/functions/src/accountDeletion/acc
 import { albumTaskHandlers } from '@/functions/src/albums/albumTasks';
 import { blockTaskHandlers } from '@/functions/src/blocks/blockTasks';
 import { circleTaskHandlers } from '@/functions/src/circles/circleTasks';
+import { downloadTaskHandlers } from '@/functions/src/downloads/downloadTasks';
 import { eventTaskHandlers } from '@/functions/src/events/eventTasks';
 import { exportTaskHandlers } from '@/functions/src/exports/exportTasks';
 import { liveTaskHandlers } from '@/functions/src/live/liveTasks';
@@ -18,6 +19,7 @@ const TASK_HANDLERS: TaskHandlers<Task> = {
   ...albumTaskHandlers,
   ...blockTaskHandlers,
   ...circleTaskHandlers,
+  ...downloadTaskHandlers,
   ...eventTaskHandlers,
   ...liveTaskHandlers,
   ...accountDeletionTaskHandlers,

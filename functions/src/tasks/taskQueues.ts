@@ -30,6 +30,9 @@ export const TASK_QUEUES = {
 } satisfies Record<string, TaskQueueOptions>;
 
 export function getQueueName(task: Task): keyof typeof TASK_QUEUES {
-  if (task.type === 'processRecording' || task.type === 'saveRecording') return 'recordingQueue';
-  return task.type === 'processPhoto' ? 'photoQueue' : 'backgroundQueue';
+  if (['processRecording', 'saveRecording', 'renderVideoDownload'].includes(task.type))
+    return 'recordingQueue';
+  return task.type === 'processPhoto' || task.type === 'renderPhotoDownload'
+    ? 'photoQueue'
+    : 'backgroundQueue';
 }

@@ -1,0 +1,87 @@
+import type { MediaView } from '@/domain/media/mediaViews';
+import type { PreviewViewer } from '@/domain/visibility/previewViewer';
+import { isUnavailableError } from '@/services/api/apiErrors';
+import type { ApiClient } from '@/services/api/createApiClient';
+import type { MediaSaver } from '@/services/interfaces/MediaSaver';
+
+const POLL_INTERVAL_MS = 700;
+
+/** Chosen items, or every item of an album that the caller can see. */
+export type DownloadSource =
+  { items: MediaView[] } | { ownerId: string; albumId: string; viewAs?: PreviewViewer };
+
+export interface DownloadProgress {
+  totalCount: number;
+  savedIds: string[];
+  failedCount: number;
+  unavailableCount: number;
+}
+
+export type DownloadResult = 'finished' | 'stopped' | 'refused';
+
+interface DownloadJob {
+  api: ApiClient;
+  mediaSaver: MediaSaver;
+  source: DownloadSource;
+  /** What an earlier run of the same source has saved. */
+  savedIds: string[];
+  signal: AbortSignal;
+  onProgress: (progress: DownloadProgress) => void;
+}
+
+async function listItems({ api, source }: DownloadJob): Promise<MediaView[]> {
+  if ('items' in source) return source.items;
+  const items: MediaView[] = [];
+  let cursor: string | null = null;
+  do {
+    const page: { items: MediaView[]; nextCursor: string | null } = await api.media.listMedia.query({
+      ...source,
+      cursor,
+    });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+async function saveItem(
+  { api, mediaSaver, signal }: DownloadJob,
+  mediaId: string,
+): Promise<'saved' | 'failed' | 'unavailable' | 'stopped' | 'refused'> {
+  try {
+    for (let pollIndex = 0; !signal.aborted; pollIndex += 1) {
+      const download = await api.downloads.prepareDownload.mutate({ mediaId, shouldRetry: pollIndex === 0 });
+      if (download.status === 'failed') return 'failed';
+      if (download.status === 'ready') return await mediaSaver.saveToLibrary(download.url, download.fileName);
+      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    }
+    return 'stopped';
+  } catch (error) {
+    if (isUnavailableError(error)) return 'unavailable';
+    throw error;
+  }
+}
+
+/** Saves items to the photo library one at a time. An item that the server cannot provide is counted and skipped. */
+export async function saveDownloads(job: DownloadJob): Promise<DownloadResult> {
+  // The photo library takes no audio.
+  const pendingItems = (await listItems(job)).filter(
+    ({ id, kind }) => kind !== 'audio' && !job.savedIds.includes(id),
+  );
+  let progress: DownloadProgress = {
+    totalCount: job.savedIds.length + pendingItems.length,
+    savedIds: job.savedIds,
+    failedCount: 0,
+    unavailableCount: 0,
+  };
+  job.onProgress(progress);
+  for (const { id } of pendingItems) {
+    const outcome = await saveItem(job, id);
+    if (outcome === 'stopped' || outcome === 'refused') return outcome;
+    if (outcome === 'saved') progress = { ...progress, savedIds: [...progress.savedIds, id] };
+    else if (outcome === 'failed') progress = { ...progress, failedCount: progress.failedCount + 1 };
+    else progress = { ...progress, unavailableCount: progress.unavailableCount + 1 };
+    job.onProgress(progress);
+  }
+  return 'finished';
+}
