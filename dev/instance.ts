@@ -27,3 +27,6 @@ export function getDevInstance(
     delayedTaskDirectory: path.join(stateDirectory, 'delayed-tasks'),
   };
 }
+
+/** Per queue. The emulator starts a process for each simultaneous task. */
+export const MAX_CONCURRENT_TASKS = 3;

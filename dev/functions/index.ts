@@ -1,6 +1,6 @@
 import { DelayingTaskScheduler } from './DelayingTaskScheduler';
 import { createAdminApp, createDevServices } from './createDevServices';
-import { getDevInstance } from '@/dev/instance';
+import { getDevInstance, MAX_CONCURRENT_TASKS } from '@/dev/instance';
 import { createFunctions } from '@/functions/src/createFunctions';
 
 /** Defined by watchFunctions. */
@@ -12,6 +12,7 @@ const adminApp = createAdminApp(instance.projectId);
 
 export = createFunctions({
   secretNames: [],
+  rateLimits: { maxConcurrentDispatches: MAX_CONCURRENT_TASKS },
   createServices: () =>
     createDevServices(adminApp, instance, new DelayingTaskScheduler(adminApp, instance.delayedTaskDirectory)),
 });

@@ -2,7 +2,7 @@ import { onInit } from 'firebase-functions/v2/core';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
-import { onTaskDispatched } from 'firebase-functions/v2/tasks';
+import { onTaskDispatched, type TaskQueueOptions } from 'firebase-functions/v2/tasks';
 import { handleApiRequest } from './api/handleApiRequest';
 import { CONVERSATION_TRIGGER_PATH, handleConversationWrite } from './messages/handleConversationWrite';
 import type { ServerServices } from './services/interfaces/ServerServices';
@@ -15,12 +15,15 @@ interface FunctionsOptions {
   /** Called when an instance starts. Configuration and secrets are not available during deployment. */
   createServices: () => ServerServices;
   secretNames: string[];
+  /** Replaces each queue's limit on simultaneous tasks. */
+  rateLimits?: TaskQueueOptions['rateLimits'];
 }
 
 /** Returns the Cloud Functions by name. The release entry and the dev entry both export this object. */
 export function createFunctions({
   createServices,
   secretNames: secrets,
+  rateLimits,
 }: FunctionsOptions): Record<string, unknown> {
   let services: ServerServices;
   onInit(() => {
@@ -43,7 +46,9 @@ export function createFunctions({
 
   const taskQueues = Object.entries(TASK_QUEUES).map(([queueName, options]) => [
     queueName,
-    onTaskDispatched<Task>({ ...options, secrets }, (request) => runTask(services, request.data)),
+    onTaskDispatched<Task>({ ...options, rateLimits: rateLimits ?? options.rateLimits, secrets }, (request) =>
+      runTask(services, request.data),
+    ),
   ]);
 
   const periodicJobs = Object.entries(PERIODIC_JOBS).map(([jobName, { intervalMinutes, tasks }]) => [

@@ -9,7 +9,7 @@ export const TASK_QUEUES = {
     memory: '4GiB',
     timeoutSeconds: 300,
     concurrency: 1,
-    rateLimits: { maxConcurrentDispatches: 3 },
+    rateLimits: { maxConcurrentDispatches: 30 },
     retryConfig,
   },
   // A 2 GB original and its copy are temporary files, which count as memory. 1,800 s is the platform's limit.
@@ -18,13 +18,14 @@ export const TASK_QUEUES = {
     cpu: 8,
     timeoutSeconds: 1800,
     concurrency: 1,
-    rateLimits: { maxConcurrentDispatches: 2 },
+    rateLimits: { maxConcurrentDispatches: 10 },
     retryConfig,
   },
   backgroundQueue: {
     memory: '512MiB',
     timeoutSeconds: 540,
-    rateLimits: { maxConcurrentDispatches: 2 },
+    concurrency: 4,
+    rateLimits: { maxConcurrentDispatches: 100 },
     retryConfig,
   },
 } satisfies Record<string, TaskQueueOptions>;
