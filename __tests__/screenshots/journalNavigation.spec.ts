@@ -8,7 +8,7 @@ test('journal navigation', async ({ page }) => {
   await getButton(page, 'Calendar').click();
   await captureScreen(page, 'journal/calendar');
   await getButton(page, 'Previous month').click();
-  await getButton(page, 'Go to this month').click();
+  await getButton(page, /^Go to/).click();
   await captureScreen(page, 'journal/earlier-month');
   await getButton(page, 'Filter').click();
   await page.getByRole('radio', { name: 'Videos' }).click();

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice, PermissionNotice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -6,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { WakeLock } from '@/components/ui/WakeLock';
 import type { Download } from '@/hooks/downloads/useDownload';
+import { useColors } from '@/hooks/ui/useTheme';
 import { formatCount, formatNumber } from '@/lib/formatting/numbers';
 import type { DownloadProgress } from '@/stores/downloads/saveDownloads';
 
@@ -51,6 +53,7 @@ export function DownloadSheet({
   onClosed?: () => void;
 }): ReactElement {
   const { isOpen, status, progress, error, resumeDownload, stopDownload, closeDownload } = download;
+  const colors = useColors();
   const isRunning = status === 'saving' || status === 'stopping';
   const canResume = !isRunning && (status !== 'finished' || Boolean(progress?.failedCount));
   return (
@@ -58,8 +61,10 @@ export function DownloadSheet({
       isOpen={isOpen}
       onClose={status === 'saving' ? stopDownload : closeDownload}
       onClosed={onClosed}
+      isDragDisabled={status === 'saving'}
       title={getTitle(download)}
     >
+      {isRunning && <ActivityIndicator aria-label="Saving" color={colors.accent} />}
       <Text color="textSecondary" isCentered aria-live="polite">
         {describeProgress(progress)}
       </Text>

@@ -14,6 +14,7 @@ import { useIsOffline } from '@/hooks/ui/useIsOffline';
 import { formatCount } from '@/lib/formatting/numbers';
 import {
   formatMonth,
+  formatMonthName,
   getLastDate,
   getLatestMonth,
   getMonthOfDate,
@@ -98,7 +99,7 @@ function Calendar({ ownerId, viewAs, startDate, onSelect }: CalendarProps): Reac
       <View style={styles.actions}>
         <Button label="Today" variant="secondary" onPress={() => onSelect(undefined)} />
         <Button
-          label="Go to this month"
+          label={`Go to ${formatMonthName(month)}`}
           onPress={() => onSelect(getLastDate(month) < todayDate ? getLastDate(month) : undefined)}
           style={styles.wide}
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import type { JournalCriteria } from '@/domain/journal/journalCriteria';
-import { formatFullDate } from '@/lib/journal/calendarMonths';
+import { formatShortDate } from '@/lib/journal/calendarMonths';
 import { MEDIA_KIND_TITLES } from '@/lib/media/mediaKindLabels';
 import { SPACING } from '@/lib/theme/metrics';
 
@@ -33,7 +33,7 @@ export function JournalToolbar({
       <ChipGroup>
         <Chip
           icon="calendar-outline"
-          label={startDate ? formatFullDate(startDate) : 'Calendar'}
+          label={startDate ? formatShortDate(startDate) : 'Calendar'}
           isHighlighted={Boolean(startDate)}
           onPress={onOpenCalendar}
         />

@@ -21,10 +21,18 @@ export interface SheetProps {
   title?: string;
   /** Takes most of the screen's height, for a list. */
   isTall?: boolean;
+  /** For a state in which `onClose` leaves the sheet open. */
+  isDragDisabled?: boolean;
   children: ReactNode;
 }
 
-function SheetPanel({ onClose, title, isTall, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+function SheetPanel({
+  onClose,
+  title,
+  isTall,
+  isDragDisabled,
+  children,
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -32,6 +40,7 @@ function SheetPanel({ onClose, title, isTall, children }: Omit<SheetProps, 'isOp
   useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
 
   const drag = Gesture.Pan()
+    .enabled(!isDragDisabled)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > CLOSE_DRAG_DISTANCE) scheduleOnRN(onClose);

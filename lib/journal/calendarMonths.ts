@@ -21,12 +21,20 @@ export function getLastDate(month: string): string {
   return format(endOfMonth(parseISO(month)), 'yyyy-MM-dd');
 }
 
+export function formatMonthName(month: string): string {
+  return format(parseISO(month), 'MMMM');
+}
+
 export function formatMonth(month: string): string {
   return format(parseISO(month), 'MMMM yyyy');
 }
 
 export function formatFullDate(date: string): string {
   return format(parseISO(date), 'd MMMM yyyy');
+}
+
+export function formatShortDate(date: string): string {
+  return format(parseISO(date), 'd MMM yyyy');
 }
 
 /** Returns six weeks from Monday, so that every month has the same height. A cell outside `month` is null. */
