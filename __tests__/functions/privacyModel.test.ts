@@ -9,6 +9,9 @@ const SEEDS = process.env.PRIVACY_SEEDS?.split(',').map(Number) ?? [1, 2];
 const MEMBER_COUNT = 4;
 const STEP_COUNT = 24;
 
+// One seed makes thousands of API calls.
+jest.setTimeout(300_000);
+
 async function runAllTasks(model) {
   await backend.runDueTasks();
   for (const media of model.media)
