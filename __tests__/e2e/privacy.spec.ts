@@ -77,8 +77,9 @@ test('acceptance 06: only the circle’s member sees media restricted to the cir
   await openProfile(secondPage, client, owner);
   await expect(secondPage.getByTestId('media-tile')).toHaveCount(1);
   await getButton(page, 'More').click();
+  await getButton(page, 'Settings').click();
   await getButton(page, 'Sign out').click();
-  await getButton(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await openProfile(page, follower, owner);
   await expect(page.getByText('Nothing to see yet')).toBeVisible();
