@@ -1,4 +1,4 @@
-import { getButton, getField, openTab, signIn, test } from '@/__tests__/support/browserTest';
+import { expect, getButton, getField, openTab, signIn, test } from '@/__tests__/support/browserTest';
 import { captureScreen, preparePhone } from '@/__tests__/support/screenshots';
 
 test('settings', async ({ page }) => {
@@ -22,6 +22,13 @@ test('settings', async ({ page }) => {
     await captureScreen(page, `settings/${name}`);
     await getButton(page, 'Back').click();
   }
+
+  await getButton(page, 'Export my data').click();
+  await getButton(page, 'Start export').click();
+  await captureScreen(page, 'settings/export-running');
+  await expect(getButton(page, /^dayroll-1\.zip/)).toBeVisible();
+  await captureScreen(page, 'settings/export-ready');
+  await getButton(page, 'Back').click();
 
   await getButton(page, /^Time zone/).click();
   await getField(page, 'A city in that time zone').fill('spring');

@@ -43,7 +43,7 @@ export function AlbumOrderList({
           <Pressable
             role="button"
             aria-label={`Reorder ${album.title}`}
-            aria-selected={isActive}
+            accessibilityState={{ selected: isActive }}
             accessibilityActions={MOVE_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) =>
               saveMove(index, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
