@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/session/useServices';
+import { useColorScheme } from '@/hooks/ui/useTheme';
 import { formatClockTime, formatLocalDate } from '@/lib/events/eventLabels';
 import { SPACING } from '@/lib/theme/metrics';
 import type { DateTimePickerProps } from '@/services/interfaces/DateTimePicker';
@@ -21,6 +22,7 @@ export function DateTimeField({
   errorMessage,
 }: DateTimeFieldProps): ReactElement {
   const { DateTimePicker } = useServices();
+  const colorScheme = useColorScheme();
   const [openMode, setOpenMode] = useState<DateTimePickerProps['mode'] | null>(null);
   const valueTexts = { date: formatLocalDate(localTime, 'EEE d MMM yyyy'), time: formatClockTime(localTime) };
   return (
@@ -45,6 +47,7 @@ export function DateTimeField({
           label={`${label} ${openMode}`}
           mode={openMode}
           localTime={localTime}
+          colorScheme={colorScheme}
           onChange={onChange}
           onClose={() => setOpenMode(null)}
         />

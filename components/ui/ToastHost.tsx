@@ -1,9 +1,10 @@
 import { Fragment, useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsKeyboardShown } from '@/hooks/ui/useIsKeyboardShown';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { RADII, SIZES, SPACING } from '@/lib/theme/metrics';
 import { hideToast, useToastStore } from '@/stores/toastStore';
@@ -20,6 +21,7 @@ export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const keyboardHeight = useIsKeyboardShown() ? (Keyboard.metrics()?.height ?? 0) : 0;
 
   useEffect(() => {
     if (!toast) return;
@@ -34,7 +36,11 @@ export function ToastHost(): ReactElement | null {
     <Overlay>
       <View
         role="status"
-        style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }, !action && styles.passiveToast]}
+        style={[
+          styles.toast,
+          { bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET },
+          !action && styles.passiveToast,
+        ]}
       >
         <Text variant="callout" color="textOnMedia" style={styles.message}>
           {message}

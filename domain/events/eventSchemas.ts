@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { resolveLocalTime } from './localTimes';
+import { canResolveTimeZone, resolveLocalTime } from './localTimes';
 import { cityIdSchema } from '@/domain/cities/cities';
 import { idSchema } from '@/domain/identifiers';
 import { isValidTimeZone } from '@/domain/journal/journalDate';
@@ -49,7 +49,7 @@ const stopSchema = z
     for (const field of ['start', 'end'] as const) {
       if (
         city &&
-        isValidTimeZone(city.timeZone) &&
+        canResolveTimeZone(city.timeZone) &&
         localTimeSchema.safeParse(stop[field]).success &&
         resolveLocalTime(stop[field], city.timeZone) === null
       )

@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { isValidTimeZone } from '@/domain/journal/journalDate';
 
 // A local time is a wall-clock reading without a zone, as "YYYY-MM-DDTHH:mm".
 
@@ -10,6 +11,11 @@ export function parseAsUtc(localTime: string): number {
 
 export function formatAsUtc(timeMs: number): string {
   return new Date(timeMs).toISOString().slice(0, 16);
+}
+
+/** False if `timeZone` is unknown, or if the runtime's Intl cannot report its offset, as can happen on Hermes. */
+export function canResolveTimeZone(timeZone: string): boolean {
+  return isValidTimeZone(timeZone) && !Number.isNaN(tzOffset(timeZone, new Date()));
 }
 
 /** Returns null for a time that a daylight-saving change skips, and the first occurrence of one that it repeats. */

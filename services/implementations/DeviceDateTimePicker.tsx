@@ -9,6 +9,7 @@ export function DeviceDateTimePicker({
   label,
   mode,
   localTime,
+  colorScheme,
   onChange,
   onClose,
 }: DateTimePickerProps): ReactElement {
@@ -19,6 +20,7 @@ export function DeviceDateTimePicker({
       accessibilityLabel={label}
       mode={mode}
       display={isDialog ? 'default' : inlineDisplay}
+      themeVariant={colorScheme}
       timeZoneName="UTC"
       value={new Date(parseAsUtc(localTime))}
       onValueChange={(_, date) => {

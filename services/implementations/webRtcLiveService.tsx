@@ -1,5 +1,6 @@
+import { setAudioModeAsync } from 'expo-audio';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { mediaDevices, MediaStream, RTCPeerConnection, RTCRtpSender, RTCView } from 'react-native-webrtc';
 import type { LiveService, PublisherProps, StreamProps } from '@/services/interfaces/LiveService';
 import { runPeerConnection, selectRecordableCodecs } from '@/services/live/signalling';
@@ -63,9 +64,25 @@ function Publisher(props: PublisherProps): ReactNode {
   );
 }
 
+/** On iOS, WebRTC sets the play-and-record category while it connects, whose default output is the earpiece. */
+function routeAudioToSpeaker(): void {
+  if (Platform.OS !== 'ios') return;
+  // `allowsRecording` keeps that category. Headphones still take precedence over the speaker.
+  void setAudioModeAsync({
+    allowsRecording: true,
+    playsInSilentMode: true,
+    shouldRouteThroughEarpiece: false,
+    interruptionMode: 'doNotMix',
+  });
+}
+
 function Player(props: StreamProps): ReactNode {
   const [streamUrl, setStreamUrl] = useState<string | null>(null);
-  useStreamTransport(props, async (connection) => {
+  function handleConnect(): void {
+    routeAudioToSpeaker();
+    props.onConnect();
+  }
+  useStreamTransport({ ...props, onConnect: handleConnect }, async (connection) => {
     const peer = new RTCPeerConnection();
     for (const kind of ['video', 'audio'] as const) peer.addTransceiver(kind, { direction: 'recvonly' });
     // A remote audio track plays by itself.

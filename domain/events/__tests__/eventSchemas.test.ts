@@ -26,6 +26,22 @@ test('refuses a time that daylight saving skips', () => {
   ]);
 });
 
+test('accepts a stop if the runtime cannot report the offset of its time zone', () => {
+  const { DateTimeFormat } = Intl;
+  const formatSpy = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZoneName === 'longOffset')
+      throw new RangeError('timeZoneName longOffset is not supported');
+    return new DateTimeFormat(locale, options);
+  });
+  // tzOffset caches its formatter by zone, so no other test uses this one.
+  const city = { ...createStop().city, timeZone: 'Europe/Vienna' };
+
+  const issues = listIssues({ stops: [createStop({ city })] });
+  formatSpy.mockRestore();
+
+  expect(issues).toBeUndefined();
+});
+
 test('refuses an end that equals the start', () => {
   expect(listIssues({ stops: [createStop({ end: '2099-06-01T18:00' })] })).toEqual([
     ['stops.0.end', 'The end must be after the start.'],

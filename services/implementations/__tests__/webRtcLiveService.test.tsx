@@ -1,10 +1,19 @@
 import { render, waitFor } from '@testing-library/react-native';
+import { setAudioModeAsync } from 'expo-audio';
 import { mediaDevices } from 'react-native-webrtc';
 import { webRtcLiveService } from '../webRtcLiveService';
 
-jest.mock('react-native-webrtc', () => ({ mediaDevices: { getUserMedia: jest.fn() }, RTCView: 'RTCView' }));
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
+jest.mock('react-native-webrtc', () => ({
+  mediaDevices: { getUserMedia: jest.fn() },
+  RTCPeerConnection: jest.fn(() => ({ addTransceiver: jest.fn(), addEventListener: jest.fn() })),
+  RTCView: 'RTCView',
+}));
+jest.mock('@/services/live/signalling', () => ({
+  runPeerConnection: (_, { onConnect }) => new Promise(() => onConnect()),
+}));
 
-const { Publisher } = webRtcLiveService;
+const { Publisher, Player } = webRtcLiveService;
 
 async function renderPublisher() {
   const audioTrack = { enabled: true };
@@ -53,4 +62,12 @@ test('leaving releases the camera', async () => {
   unmount();
 
   await waitFor(() => expect(stream.release).toHaveBeenCalledTimes(1));
+});
+
+test('on iOS, a connected player routes its audio to the speaker', () => {
+  render(<Player access={{ url: 'https://live.example/whep', token: 'token' }} onConnect={jest.fn()} />);
+
+  expect(setAudioModeAsync.mock.calls).toMatchObject([
+    [{ allowsRecording: true, shouldRouteThroughEarpiece: false }],
+  ]);
 });
