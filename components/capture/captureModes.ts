@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
-import { LiveMode } from '@/components/live/LiveMode';
 import { AudioMode } from './AudioMode';
 import { PhotoMode } from './PhotoMode';
 import { VideoMode } from './VideoMode';
 import type { CaptureModeProps } from './captureTypes';
 import { BoothMode } from '@/components/booth/BoothMode';
+import { LiveMode } from '@/components/live/LiveMode';
 import type { CapturePermission } from '@/services/capture/capturePermissions';
 import { pickAudioFiles } from '@/services/library/pickAudioFiles';
 import type { PickedFile } from '@/services/library/pickPhotos';
