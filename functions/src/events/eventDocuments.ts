@@ -9,6 +9,8 @@ export interface EventDocument extends EventValues, CreationFields {
   ownerId: string;
   /** Ordered by start. */
   stops: [EventStop, ...EventStop[]];
+  /** The first stop's start. */
+  startsAtMs: number;
   /** The latest end of any stop. */
   endsAtMs: number;
   isCancelled: boolean;

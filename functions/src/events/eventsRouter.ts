@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { EVENT_CURSOR_PATTERN } from './EventPageReader';
 import { getRsvps } from './eventDocuments';
 import { readEventView } from './eventViews';
-import { createEventPage, readHostedEvents, readListEvents } from './listEvents';
+import { listEvents, listHostEvents } from './listEvents';
 import { cancelEvent, deleteEvent, requireOwnEvent, saveEvent, setRsvp } from './writeEvents';
 import { EVENT_LIST_NAMES, eventSchema, RSVP_ANSWERS } from '@/domain/events/eventSchemas';
 import { idSchema } from '@/domain/identifiers';
@@ -13,23 +14,21 @@ import { listRelatedAccounts } from '@/functions/src/accounts/listRelatedAccount
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
 import { countRequest } from '@/functions/src/rateLimits/countRequest';
 
+const eventCursorSchema = z.string().regex(EVENT_CURSOR_PATTERN).nullish();
 const eventInputSchema = z.object({ eventId: idSchema });
 
 export const eventsRouter = createRouter({
   listEvents: memberProcedure
-    .input(z.object({ listName: z.enum(EVENT_LIST_NAMES), cursor: cursorSchema }))
-    .query(async ({ ctx, input }) => {
-      const reader = new AccessReader(ctx.services, ctx.callerId);
-      return createEventPage(reader, await readListEvents(reader, input.listName), input.cursor);
-    }),
+    .input(z.object({ listName: z.enum(EVENT_LIST_NAMES), cursor: eventCursorSchema }))
+    .query(({ ctx, input }) =>
+      listEvents(new AccessReader(ctx.services, ctx.callerId), input.listName, input.cursor),
+    ),
 
   listHostEvents: memberProcedure
-    .input(z.object({ hostId: idSchema, viewAs: previewViewerSchema.optional(), cursor: cursorSchema }))
-    .query(async ({ ctx, input: { hostId, viewAs, cursor } }) => {
-      const reader = await createProfileReader(ctx, viewAs);
-      await reader.requireOwnerAccess(hostId);
-      return createEventPage(reader, await readHostedEvents(reader, hostId), cursor);
-    }),
+    .input(z.object({ hostId: idSchema, viewAs: previewViewerSchema.optional(), cursor: eventCursorSchema }))
+    .query(async ({ ctx, input: { hostId, viewAs, cursor } }) =>
+      listHostEvents(await createProfileReader(ctx, viewAs), hostId, cursor),
+    ),
 
   getEvent: memberProcedure
     .input(eventInputSchema)

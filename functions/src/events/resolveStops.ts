@@ -30,12 +30,13 @@ async function resolveStop(stop: StopValues): Promise<EventStop> {
 /** `eventSchema` guarantees at least one stop. */
 export async function resolveStops(
   stopValues: StopValues[],
-): Promise<Pick<EventDocument, 'stops' | 'endsAtMs'>> {
+): Promise<Pick<EventDocument, 'stops' | 'startsAtMs' | 'endsAtMs'>> {
   const stops = (await Promise.all(stopValues.map(resolveStop))).sort(
     (first, second) => first.startsAtMs - second.startsAtMs,
   );
   return {
     stops: stops as EventDocument['stops'],
+    startsAtMs: Math.min(...stops.map(({ startsAtMs }) => startsAtMs)),
     endsAtMs: Math.max(...stops.map(({ endsAtMs }) => endsAtMs)),
   };
 }
