@@ -51,14 +51,12 @@ async function listNotifications(
 }
 
 export const notificationsRouter = createRouter({
-  listNotifications: memberProcedure
-    .input(z.object({ cursor: cursorSchema }))
-    .query(({ ctx, input }) =>
-      listNotifications(new AccessReader(ctx.services, ctx.callerId), {
-        ...input,
-        pageSize: NOTIFICATION_PAGE_SIZE,
-      }),
-    ),
+  listNotifications: memberProcedure.input(z.object({ cursor: cursorSchema })).query(({ ctx, input }) =>
+    listNotifications(new AccessReader(ctx.services, ctx.callerId), {
+      ...input,
+      pageSize: NOTIFICATION_PAGE_SIZE,
+    }),
+  ),
 
   /** Counts the notifications that the caller can see, up to one more than a badge shows. */
   countUnread: memberProcedure.query(async ({ ctx }) => {
