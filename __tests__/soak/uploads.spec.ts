@@ -59,12 +59,11 @@ function createFaults({ page, context, backend, media }) {
       utimesSync(`${backend.instance.stateDirectory}/functions/index.js`, new Date(), new Date());
     },
     async repeatedTasks() {
-      const { docs } = await media
-        .where('status', 'in', ['processing', 'ready'])
-        .orderBy('statusChangedAt', 'desc')
-        .limit(8)
-        .get();
-      const tasks = docs.flatMap((snapshot) => [
+      const { docs } = await media.where('status', 'in', ['processing', 'ready']).get();
+      const newestFirst = docs.toSorted(
+        (first, second) => second.updateTime.toMillis() - first.updateTime.toMillis(),
+      );
+      const tasks = newestFirst.slice(0, 8).flatMap((snapshot) => [
         { type: 'processPhoto', mediaId: snapshot.id },
         { type: 'fanOutPost', postId: snapshot.get('postId') },
       ]);
@@ -119,7 +118,9 @@ test(`seed ${SEED}: ${FILE_COUNT} files each become ready once, whatever fails o
     .poll(() => recoverQueue(page, backend), { intervals: [5000], timeout: MAX_RECOVERY_MS })
     .toBe(true);
 
-  const documents = (await media.orderBy('sortKey', 'desc').get()).docs.map((snapshot) => snapshot.data());
+  const documents = (await media.get()).docs
+    .map((snapshot) => snapshot.data())
+    .sort((first, second) => (first.sortKey < second.sortKey ? 1 : -1));
   expect(documents.map(({ status }) => status)).toEqual(Array(FILE_COUNT).fill('ready'));
   const storedHashes = [];
   for (const { output } of documents)

@@ -47,7 +47,7 @@ export function CommentRow({ mediaId, comment }: { mediaId: string; comment: Com
           <Text variant="footnote" weight="semibold" numberOfLines={1} style={styles.name}>
             {author.displayName}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.time}>
             {formatTimeAgo(createdAtMs)}
           </Text>
         </View>
@@ -79,4 +79,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, paddingLeft: SPACING.md },
   byline: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

@@ -10,6 +10,9 @@ import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { formatTimeAgo } from '@/lib/formatting/dates';
 import { RADII, SIZES, SPACING } from '@/lib/theme/metrics';
 
+/** Without it, a right-to-left name would set the direction of the whole sentence. */
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
 export function NotificationRow({ notification }: { notification: NotificationView }): ReactElement {
   const styles = useStyles();
   const openLink = useOpenLink();
@@ -20,6 +23,7 @@ export function NotificationRow({ notification }: { notification: NotificationVi
       <Avatar account={actor} size={SIZES.touchTarget} />
       <View style={styles.texts}>
         <Text variant="callout" numberOfLines={3}>
+          {LEFT_TO_RIGHT_MARK}
           <Text variant="callout" weight="semibold">
             {actor.displayName}
           </Text>

@@ -22,13 +22,15 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  // A paragraph follows the direction of its script. A one-line label stays beside its icon or avatar.
+  const defaultAlignment = props.numberOfLines === 1 ? 'left' : undefined;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color], textAlign: isCentered ? 'center' : 'left' },
+        { color: colors[color], textAlign: isCentered ? 'center' : defaultAlignment },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         style,
       ]}
