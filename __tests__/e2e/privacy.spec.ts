@@ -169,7 +169,7 @@ test('dragging an album changes the order that visitors see', async ({ page, bac
   const { x, y } = await handle.boundingBox();
 
   await page.mouse.down();
-  await expect(handle).toHaveAttribute('aria-selected', 'true');
+  await expect(handle).toHaveAttribute('aria-busy', 'true');
   await page.mouse.move(x + 20, y + 130, { steps: 12 });
   await expect
     .poll(async () => (await getButton(page, 'Reorder Older').boundingBox()).y)

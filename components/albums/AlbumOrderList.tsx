@@ -43,7 +43,7 @@ export function AlbumOrderList({
           <Pressable
             role="button"
             aria-label={`Reorder ${album.title}`}
-            accessibilityState={{ selected: isActive }}
+            aria-busy={isActive}
             accessibilityActions={MOVE_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) =>
               saveMove(index, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
