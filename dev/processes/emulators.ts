@@ -34,9 +34,10 @@ async function writeFirebaseConfig(
   options: EmulatorOptions,
 ): Promise<void> {
   const { listenHost: host, emulatorNames } = options;
+  const runtime = `nodejs${Number.parseInt(process.versions.node, 10)}`;
   const config = {
     firestore: { rules: 'firestore.rules' },
-    ...(emulatorNames.includes('functions') ? { functions: { source: 'functions' } } : {}),
+    ...(emulatorNames.includes('functions') ? { functions: { source: 'functions', runtime } } : {}),
     emulators: {
       auth: { host, port: ports.auth },
       firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },

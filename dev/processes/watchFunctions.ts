@@ -15,7 +15,6 @@ export async function watchFunctions({
   await mkdir(outputDirectory, { recursive: true });
   const packageJson = {
     main: 'index.js',
-    engines: { node: process.versions.node.split('.')[0] },
     dependencies: functionsPackage.dependencies,
   };
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(packageJson));
