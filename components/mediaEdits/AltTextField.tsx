@@ -12,7 +12,7 @@ export function AltTextField({ label = 'Alt text', altText, onChange }: AltTextF
   return (
     <TextField
       label={label}
-      placeholder="Describe it for screen readers"
+      placeholder="Describe what it shows"
       errorMessage={altTextSchema.safeParse(altText).error?.issues[0]?.message}
       value={altText}
       onChangeText={onChange}

@@ -29,6 +29,8 @@ export function ScreenBody({ children }: { children: ReactNode }): ReactElement 
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
+      // A hardware keyboard can then scroll a page that has no control.
+      tabIndex={0}
       contentContainerStyle={useStyles().body}
     >
       {children}

@@ -24,9 +24,10 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const sideStyle = [styles.side, actions === undefined && styles.narrowSide];
   return (
     <View style={[styles.bar, title !== undefined && styles.dividedBar]}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           icon={dismissal === 'back' ? 'chevron-back' : 'close'}
           label={dismissal === 'back' ? 'Back' : 'Close'}
@@ -38,7 +39,7 @@ export function ScreenHeader({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[sideStyle, styles.actions]}>{actions}</View>
     </View>
   );
 }
@@ -66,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { minHeight: SIZES.header, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
   dividedBar: { borderBottomWidth: 1, borderBottomColor: colors.border },
   side: { flexGrow: 1, flexBasis: 2 * SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  narrowSide: { flexBasis: SIZES.touchTarget },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   topBarTitle: { flex: 1, paddingHorizontal: SPACING.md },
