@@ -24,7 +24,7 @@ test('settings', async ({ page }) => {
   }
 
   await getButton(page, 'Export my data').click();
-  await getButton(page, 'Start export').click();
+  await getButton(page, /^Start (a new )?export$/).click();
   await captureScreen(page, 'settings/export-running');
   await expect(getButton(page, /^dayroll-1\.zip/)).toBeVisible();
   await captureScreen(page, 'settings/export-ready');
