@@ -11,7 +11,9 @@ export const deviceFileStore: LocalFileStore = {
     const directory = getStoreDirectory();
     directory.create({ idempotent: true });
     const file = new File(directory, fileName);
-    await new File(sourceUri).move(file);
+    const sourceFile = new File(sourceUri);
+    // Android's picker returns the user's own file, not a copy in the cache, when it cannot tell the type.
+    await (sourceUri.startsWith('content://') ? sourceFile.copy(file) : sourceFile.move(file));
     return file.size;
   },
 

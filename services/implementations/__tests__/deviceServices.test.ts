@@ -30,6 +30,16 @@ test('importing moves a file from the cache to the document directory', async ()
   expect(deviceFileStore.getFileUri('id.heic')).toBe(new File(Paths.document, 'uploads', 'id.heic').uri);
 });
 
+test('importing copies the file of a content provider', async () => {
+  const copyFile = jest
+    .spyOn(File.prototype, 'copy')
+    .mockImplementationOnce(async (file) => file.write('123'));
+
+  const byteCount = await deviceFileStore.importFile('content://media/picker/1', 'id.dng');
+
+  expect([byteCount, copyFile.mock.contexts[0].uri]).toEqual([3, 'content://media/picker/1']);
+});
+
 test('a deleted file has no URI', async () => {
   await deviceFileStore.importFile(createCachedFile('picked.jpg').uri, 'id.jpg');
 
