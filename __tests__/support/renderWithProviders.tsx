@@ -19,9 +19,25 @@ function EmptyScreen() {
 }
 
 /** Renders `Screen`, pushed over an empty "Tabs" route, for a signed-in member with a real session. */
-export async function renderWithProviders(
-  Screen,
-  { params, procedures = {}, services = createFakeServices(), prepareSession, otherRouteNames = [] } = {},
+export function renderWithProviders(Screen, { params, otherRouteNames = [], ...options } = {}) {
+  return renderNavigator(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={EmptyScreen} />
+      <Stack.Screen name="Subject" component={Screen} />
+      {otherRouteNames.map((name) => (
+        <Stack.Screen key={name} name={name} component={EmptyScreen} />
+      ))}
+    </Stack.Navigator>,
+    {
+      ...options,
+      containerProps: { initialState: { routes: [{ name: 'Tabs' }, { name: 'Subject', params }] } },
+    },
+  );
+}
+
+export async function renderNavigator(
+  navigator,
+  { containerProps, procedures = {}, services = createFakeServices(), prepareSession },
 ) {
   hideToast();
   mockApi(procedures);
@@ -41,17 +57,8 @@ export async function renderWithProviders(
         <QueryClientProvider client={session.queryClient}>
           <OwnAccountContext value={OWN_ACCOUNT}>
             <GestureHandlerRootView>
-              <NavigationContainer
-                ref={navigation}
-                initialState={{ routes: [{ name: 'Tabs' }, { name: 'Subject', params }] }}
-              >
-                <Stack.Navigator screenOptions={{ headerShown: false }}>
-                  <Stack.Screen name="Tabs" component={EmptyScreen} />
-                  <Stack.Screen name="Subject" component={Screen} />
-                  {otherRouteNames.map((name) => (
-                    <Stack.Screen key={name} name={name} component={EmptyScreen} />
-                  ))}
-                </Stack.Navigator>
+              <NavigationContainer ref={navigation} {...containerProps}>
+                {navigator}
               </NavigationContainer>
               <ToastHost />
             </GestureHandlerRootView>

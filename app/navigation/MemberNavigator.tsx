@@ -39,10 +39,13 @@ import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { UploadsScreen } from '@/app/uploads/UploadsScreen';
 import { MediaScreen } from '@/app/viewer/MediaScreen';
 import { ViewerScreen } from '@/app/viewer/ViewerScreen';
+import { usePushHandling } from '@/hooks/notifications/usePush';
 
 const Stack = createNativeStackNavigator<MemberRoutes>();
 
 export function MemberNavigator(): ReactElement {
+  // A screen's effects run before the navigator can navigate, so a notification that launched the app is opened here.
+  usePushHandling();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />

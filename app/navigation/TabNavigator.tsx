@@ -6,12 +6,10 @@ import { EventsScreen } from '@/app/tabs/EventsScreen';
 import { JournalScreen } from '@/app/tabs/JournalScreen';
 import { SearchScreen } from '@/app/tabs/SearchScreen';
 import { TimelineScreen } from '@/app/tabs/TimelineScreen';
-import { usePushHandling } from '@/hooks/notifications/usePush';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
-  usePushHandling();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Timeline" component={TimelineScreen} />
