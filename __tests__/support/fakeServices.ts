@@ -15,7 +15,7 @@ export function mockApi(procedures) {
     return {
       status: 200,
       headers: new Map([['content-type', 'application/json']]),
-      json: async () => results,
+      text: async () => JSON.stringify(results),
     };
   });
 }

@@ -5,7 +5,10 @@ import type { DeviceToken, PushPayload } from '@/domain/notifications/notificati
 import { useServices } from '@/hooks/session/useServices';
 import { useSession } from '@/hooks/session/useSession';
 import type { ApiClient } from '@/services/api/createApiClient';
+import { withTimeout } from '@/services/api/withTimeout';
 import { showToast } from '@/stores/toastStore';
+
+const TOKEN_REMOVAL_TIMEOUT_MS = 5000;
 
 /** Push is an extra to whatever the user was doing. A registration that fails is repeated at the next launch. */
 function registerToken(api: ApiClient, tokenPromise: Promise<DeviceToken | null>): Promise<boolean> {
@@ -36,11 +39,11 @@ export function useDisablePush(): () => Promise<void> {
   const { pushService } = useServices();
   const { api } = useSession();
   return async () => {
-    await Promise.allSettled([
-      pushService
-        .getToken()
-        .then((deviceToken) => deviceToken && api.notifications.removeToken.mutate(deviceToken)),
-    ]);
+    // Without a connection, iOS leaves a token request pending.
+    const removal = pushService
+      .getToken()
+      .then((deviceToken) => deviceToken && api.notifications.removeToken.mutate(deviceToken));
+    await Promise.allSettled([withTimeout(removal, TOKEN_REMOVAL_TIMEOUT_MS)]);
     await Promise.allSettled([pushService.unregister()]);
   };
 }

@@ -24,18 +24,30 @@ function isCaptivePortalResponse({ status, headers }: Response): boolean {
   return !isJson && (status < 500 || status === NETWORK_AUTHENTICATION_REQUIRED);
 }
 
-async function sendRequest(url: string, request: RequestInit, idToken: string | null): Promise<Response> {
+/** The timeout covers the body too, since `fetch` resolves with the headers and a body can stall or break off. */
+async function fetchText(url: string, request: RequestInit): Promise<{ response: Response; text: string }> {
   const controller = new AbortController();
   const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await fetch(url, { ...request, signal: controller.signal });
+    return { response, text: await response.text() };
+  } catch (cause) {
+    throw new ConnectionError(`no complete response from ${url}`, { cause });
+  } finally {
+    clearTimeout(timeout);
+  }
+}
+
+async function sendRequest(
+  url: string,
+  request: RequestInit,
+  idToken: string | null,
+): Promise<Pick<Response, 'ok' | 'json'>> {
   const headers = { ...request.headers, ...(idToken ? { Authorization: `Bearer ${idToken}` } : {}) };
-  const response = await fetch(url, { ...request, headers, signal: controller.signal })
-    .catch((cause: unknown) => {
-      throw new ConnectionError(`no response from ${url}`, { cause });
-    })
-    .finally(() => clearTimeout(timeout));
+  const { response, text } = await fetchText(url, { ...request, headers });
   if (isCaptivePortalResponse(response))
     throw new ConnectionError(`the response from ${url} is not from the API`);
-  return response;
+  return { ok: response.ok, json: async () => JSON.parse(text) as unknown };
 }
 
 export function createApiClient({ apiUrl, getIdToken, onReachabilityChange }: ApiClientOptions): ApiClient {
