@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { PreviewViewer } from '@/domain/visibility/previewViewer';
 import { useJournalDatesQuery } from '@/hooks/journal/useJournalDatesQuery';
-import { useTodayDate } from '@/hooks/journal/useJournalItems';
+import { useTodayDate } from '@/hooks/journal/useTodayDate';
 import type { Disclosure } from '@/hooks/ui/useDisclosure';
 import { useIsOffline } from '@/hooks/ui/useIsOffline';
 import { formatCount } from '@/lib/formatting/numbers';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useTodayDate } from '@/hooks/journal/useJournalItems';
+import { useTodayDate } from '@/hooks/journal/useTodayDate';
 import { formatDayHeading } from '@/lib/formatting/dates';
 import { formatNumber, joinDetails } from '@/lib/formatting/numbers';
 import { SPACING } from '@/lib/theme/metrics';

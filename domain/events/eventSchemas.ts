@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { canResolveTimeZone, resolveLocalTime } from './localTimes';
 import { cityIdSchema } from '@/domain/cities/cities';
 import { idSchema } from '@/domain/identifiers';
-import { isValidTimeZone } from '@/domain/journal/journalDate';
 import {
   MAX_EVENT_DESCRIPTION_LENGTH,
   MAX_EVENT_STOPS,
@@ -30,7 +29,8 @@ const citySchema = z.object({
   id: cityIdSchema,
   name: z.string().max(200),
   region: z.string().max(200),
-  timeZone: z.string().max(64).refine(isValidTimeZone),
+  // A phone's Intl knows only the names in its OS version. The server takes the zone from its own list.
+  timeZone: z.string().max(64),
 });
 
 /** `start` and `end` are local times in the city's time zone. */

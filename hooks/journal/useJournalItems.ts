@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
-import { getJournalDate, isValidTimeZone } from '@/domain/journal/journalDate';
+import { useTodayDate } from './useTodayDate';
 import type { MediaView } from '@/domain/media/mediaViews';
-import { useOwnAccount } from '@/hooks/accounts/useOwnAccount';
 import { useUploadState } from '@/hooks/uploads/useUploadState';
-import { getDeviceTimeZone } from '@/lib/formatting/timeZones';
 import type { UploadItem } from '@/stores/uploads/uploadRecords';
 
 export type PendingItem = UploadItem & { journalDate: string };
@@ -11,12 +9,6 @@ export type JournalItem = MediaView | PendingItem;
 
 export function isPendingItem(item: JournalItem): item is PendingItem {
   return 'fileName' in item;
-}
-
-/** Today's date in the signed-in member's time zone. */
-export function useTodayDate(): string {
-  const { timeZone } = useOwnAccount().settings;
-  return getJournalDate(new Date(), isValidTimeZone(timeZone) ? timeZone : getDeviceTimeZone());
 }
 
 /** Puts the member's queued items, newest post first, under today's date and before `media`. */

@@ -1,7 +1,9 @@
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  return NUMBER_FORMAT.format(value);
 }
 
 /** "1 photo", "1,284 fans". */

@@ -42,6 +42,12 @@ test('accepts a stop if the runtime cannot report the offset of its time zone', 
   expect(issues).toBeUndefined();
 });
 
+test('accepts a stop in a time zone that the runtime does not know', () => {
+  const city = { ...createStop().city, timeZone: 'Europe/Renamed' };
+
+  expect(listIssues({ stops: [createStop({ city })] })).toBeUndefined();
+});
+
 test('refuses an end that equals the start', () => {
   expect(listIssues({ stops: [createStop({ end: '2099-06-01T18:00' })] })).toEqual([
     ['stops.0.end', 'The end must be after the start.'],
