@@ -1,4 +1,4 @@
-import { Fragment, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -15,7 +15,11 @@ const ACTION_TOAST_DURATION_MS = 8000;
 const BOTTOM_OFFSET = 84;
 
 /** On iOS, a presented screen or sheet covers the app's root view. */
-const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
+function Overlay({ children }: { children: ReactElement }): ReactElement {
+  if (Platform.OS !== 'ios') return children;
+  // By default the overlay is modal, and VoiceOver could reach nothing else while a toast is shown.
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+}
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();

@@ -27,8 +27,11 @@ export async function recordAudio(
       let hasStarted = false;
       function stopRecorder(): void {
         clearInterval(pollTimer);
+        stopSignal.removeEventListener('abort', stopRecorder);
         recorder.stop().catch(reject);
       }
+      // Android runs no timers in the background, where the app can be killed before the file is finished.
+      stopSignal.addEventListener('abort', stopRecorder);
       pollTimer = setInterval(() => {
         const { isRecording, canRecord, metering = -METER_RANGE_DB } = recorder.getStatus();
         // expo-audio pauses for a call and in the background. A paused file is unreadable until it is stopped.

@@ -6,12 +6,13 @@ export const deviceMediaSaver: MediaSaver = {
   async saveToLibrary(url, fileName) {
     const isWriteOnly = true;
     if (!(await requestPermissionsAsync(isWriteOnly)).granted) return 'refused';
-    const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), { idempotent: true });
+    const file = new File(Paths.cache, fileName);
     try {
+      await File.downloadFileAsync(url, file, { idempotent: true });
       await Asset.create(file.uri);
       return 'saved';
     } finally {
-      file.delete();
+      if (file.exists) file.delete();
     }
   },
 };

@@ -11,3 +11,11 @@ test('a toast moves up by the height of the keyboard', () => {
 
   expect(screen.UNSAFE_getByProps({ role: 'status' }).props.style).toContainEqual({ bottom: 384 });
 });
+
+test('a toast leaves the screen reachable for VoiceOver', () => {
+  showToast({ message: 'Link copied' });
+
+  render(<ToastHost />);
+
+  expect(screen.toJSON().props.accessibilityContainerViewIsModal).toBe(false);
+});

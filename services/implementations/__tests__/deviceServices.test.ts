@@ -76,6 +76,20 @@ test('saving asks for write access only, and adds the download to the library', 
   expect([requestPermissionsAsync.mock.calls, Asset.create.mock.calls]).toEqual([[[true]], [[download.uri]]]);
 });
 
+test('a download that breaks off leaves no partial file', async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: true });
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_, destination) => {
+    destination.write('123');
+    throw new Error('connection reset');
+  });
+
+  await expect(deviceMediaSaver.saveToLibrary('https://store.example/key', 'clip.mp4')).rejects.toThrow(
+    'connection reset',
+  );
+
+  expect(new File(Paths.cache, 'clip.mp4').exists).toBe(false);
+});
+
 test('saving reports a refused permission', async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: false });
 
