@@ -133,23 +133,30 @@ service cloud.firestore {
       );
     }
 
-    match /broadcasts/{broadcastId}/comments/{commentId} {
+    match /broadcasts/{broadcastId} {
       function getBroadcast() {
         return get(/databases/$(database)/documents/broadcasts/$(broadcastId)).data;
       }
 
-      // The limit of 300 characters counts an emoji once.
-      function isValidComment(comment) {
-        return comment.keys().hasOnly(['senderId', 'text', 'sentAt'])
-          && comment.senderId == request.auth.uid
-          && isText(comment.text, 600) && comment.text.size() > 0
-          && comment.sentAt == request.time;
+      match /comments/{commentId} {
+        // The limit of 300 characters counts an emoji once.
+        function isValidComment(comment) {
+          return comment.keys().hasOnly(['senderId', 'text', 'sentAt'])
+            && comment.senderId == request.auth.uid
+            && isText(comment.text, 600) && comment.text.size() > 0
+            && comment.sentAt == request.time;
+        }
+
+        allow read: if canViewContent(getBroadcast()) && resource.data.senderId == request.auth.uid;
+        allow create: if canViewContent(getBroadcast())
+          && getBroadcast().state == 'live'
+          && isValidComment(request.resource.data);
       }
 
-      allow read: if canViewContent(getBroadcast());
-      allow create: if canViewContent(getBroadcast())
-        && getBroadcast().state == 'live'
-        && isValidComment(request.resource.data);
+      // The server copies a comment to each participant, unless they and its sender block each other.
+      match /commentCopies/{copyId} {
+        allow read: if canViewContent(getBroadcast()) && resource.data.recipientId == request.auth.uid;
+      }
     }
 
     match /media/{mediaId} {

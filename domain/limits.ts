@@ -77,6 +77,7 @@ export const EVENT_PAGE_SIZE = 20;
 
 export const MAX_BROADCAST_TITLE_LENGTH = 80;
 export const MAX_BROADCAST_HOURS = 2;
+export const RECENT_LIVE_COMMENT_COUNT = 50;
 export const MAX_LIVE_COMMENT_LENGTH = 300;
 export const BROADCAST_TIMEOUT_SEC = 60;
 export const STREAM_TOKEN_LIFETIME_SEC = 60;

@@ -18,6 +18,7 @@ import {
   uploadPost,
 } from '@/__tests__/support/testBackend';
 import { sendMessage } from '@/dev/backend/conversations';
+import { sendLiveComment } from '@/dev/backend/liveComments';
 import { apiRouter } from '@/functions/src/api/apiRouter';
 import { PERIODIC_JOBS } from '@/functions/src/tasks/periodicJobs';
 
@@ -62,7 +63,8 @@ async function exerciseEveryFeature(actor, other, otherMediaId) {
   await other.api.events.setRsvp({ eventId, answer: 'going' });
   const { broadcastId } = await createLiveBroadcast(actor, individuals);
   await other.api.live.sendHeartbeat({ broadcastId, isConnected: true });
-  await firestore.collection(`broadcasts/${broadcastId}/comments`).add({ authorId: other.id, text: 'Hi' });
+  await actor.api.live.createStreamAccess({ broadcastId });
+  for (const sender of [actor, other]) await sendLiveComment(backend, sender, broadcastId, 'Hi');
   await actor.api.exports.startExport();
   await backend.runDueTasks();
   const exportId = (await firestore.doc(`exports/${actor.id}`).get()).get('exportId');

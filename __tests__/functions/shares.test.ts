@@ -7,7 +7,7 @@ import {
 } from '@/__tests__/support/testBackend';
 
 /** `viewer` shares `owner`'s item with a circle that holds `member`. */
-async function shareToCircle({ isMemberFollower, audience }) {
+async function createCircleShare({ isMemberFollower = true, audience = { privacy: 'public' } } = {}) {
   const { owner, viewer: sharer } = await createAccountPair();
   const member = await createMember();
   await followAccount(sharer, owner);
@@ -17,6 +17,11 @@ async function shareToCircle({ isMemberFollower, audience }) {
   const { mediaId } = await publishPost(owner, { audience });
   await sharer.api.shares.shareToCircle({ mediaId, circleId });
   await backend.runDueTasks();
+  return { owner, sharer, member, mediaId, circleId };
+}
+
+async function shareToCircle(options) {
+  const { sharer, member } = await createCircleShare(options);
   return {
     sharerIds: (await member.api.timeline.listPosts({})).items.map((post) => post.sharer.id === sharer.id),
     notificationTypes: (await member.api.notifications.listNotifications({})).items.map(({ type }) => type),
@@ -53,6 +58,39 @@ test('a circle member outside the item’s audience gets nothing', async () => {
     sharerIds: [],
     notificationTypes: [],
   });
+});
+
+test.each([
+  ['deleted', ({ owner, mediaId }) => owner.api.media.deleteMedia({ mediaId })],
+  [
+    'made private',
+    ({ owner, mediaId }) =>
+      owner.api.mediaEdits.updateSelection({
+        mediaIds: [mediaId],
+        changes: { audience: { privacy: 'private' } },
+        isWideningConfirmed: false,
+      }),
+  ],
+  ['hidden by a block', ({ owner, member }) => owner.api.blocks.blockAccount({ accountId: member.id })],
+])('a circle share names only its sharer once the source is %s', async (_, hideSource) => {
+  const share = await createCircleShare();
+
+  await hideSource(share);
+  await backend.runDueTasks();
+
+  expect((await share.member.api.timeline.listPosts({})).items).toEqual([
+    { id: expect.any(String), owner: null, sharer: expect.objectContaining({ id: share.sharer.id }) },
+  ]);
+});
+
+test('a circle share shows its source again once it is restored', async () => {
+  const { owner, member, mediaId } = await createCircleShare();
+  await owner.api.media.deleteMedia({ mediaId });
+  await member.api.timeline.listPosts({});
+
+  await owner.api.mediaEdits.restoreSelection({ mediaIds: [mediaId] });
+
+  expect((await member.api.timeline.listPosts({})).items[0].previewMedia[0].id).toBe(mediaId);
 });
 
 test('a repost credits the source’s owner', async () => {

@@ -1,9 +1,20 @@
 import fc from 'fast-check';
-import { addDoc, collection, deleteDoc, doc, getDocs, serverTimestamp, updateDoc } from 'firebase/firestore';
+import {
+  addDoc,
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
 import { getClient, getOutcome, seedDocuments } from '../support/testRules';
 import { PRIVACY_LEVELS } from '@/domain/visibility/audience';
 import { canViewContent } from '@/domain/visibility/canViewContent';
 import { createViewer, NO_RELATIONSHIP } from '@/domain/visibility/relationship';
+import { createLiveCommentQueries } from '@/services/live/liveComments';
 
 const FAN_DOCUMENTS = {
   'accounts/host': { activeCircleIds: [], deletedAt: null },
@@ -54,11 +65,13 @@ test('reading and writing comments follow canViewContent', async () => {
       });
       const viewer = createViewer(viewerId, relationship ?? NO_RELATIONSHIP, activeCircleIds);
       const expected = canViewContent(viewer, { ownerId, audience }) ? 'allowed' : 'denied';
-      const comments = getComments(viewerId, ownerId);
+      const { sent, received } = createLiveCommentQueries(getClient(viewerId), ownerId, viewerId);
 
-      expect(
-        await Promise.all([getOutcome(getDocs(comments)), addComment(comments, { senderId: viewerId })]),
-      ).toEqual([expected, expected]);
+      expect([
+        await getOutcome(getDocs(sent)),
+        await getOutcome(getDocs(received)),
+        await addComment(getComments(viewerId, ownerId), { senderId: viewerId }),
+      ]).toEqual([expected, expected, expected]);
     }),
     { seed: 6, numRuns: 120 },
   );
@@ -94,4 +107,47 @@ test('denies changing or deleting the comment of another member', async () => {
 
   expect(await getOutcome(updateDoc(comment, { text: 'Changed' }))).toBe('denied');
   expect(await getOutcome(deleteDoc(comment))).toBe('denied');
+});
+
+describe.each([
+  ['comments', 'senderId', 'sent'],
+  ['commentCopies', 'recipientId', 'received'],
+])('%s', (collectionId, accountField, queryName) => {
+  const path = `broadcasts/show/${collectionId}`;
+
+  beforeEach(() =>
+    seedDocuments({
+      ...FAN_DOCUMENTS,
+      [`${path}/own`]: { [accountField]: 'viewer' },
+      [`${path}/other`]: { [accountField]: 'other' },
+    }),
+  );
+
+  test(`allows getting only a document whose ${accountField} is the reader`, async () => {
+    const getById = (id) => getOutcome(getDoc(doc(getClient('viewer'), path, id)));
+
+    expect([await getById('own'), await getById('other')]).toEqual(['allowed', 'denied']);
+  });
+
+  test(`allows listing only documents whose ${accountField} is the reader`, async () => {
+    const client = getClient('viewer');
+    const queries = [
+      createLiveCommentQueries(client, 'show', 'viewer')[queryName],
+      createLiveCommentQueries(client, 'show', 'other')[queryName],
+      collection(client, path),
+    ];
+
+    expect(await Promise.all(queries.map((query) => getOutcome(getDocs(query))))).toEqual([
+      'allowed',
+      'denied',
+      'denied',
+    ]);
+  });
+});
+
+test('denies writing a copy of a comment', async () => {
+  await seedDocuments(FAN_DOCUMENTS);
+  const copy = doc(getClient('viewer'), 'broadcasts/show/commentCopies/copy');
+
+  expect(await getOutcome(setDoc(copy, { senderId: 'viewer', recipientId: 'viewer' }))).toBe('denied');
 });

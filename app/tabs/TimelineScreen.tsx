@@ -4,6 +4,7 @@ import { LiveRow } from '@/components/live/LiveRow';
 import { TimelineActions } from '@/components/timeline/TimelineActions';
 import { TimelineCard } from '@/components/timeline/TimelineCard';
 import { TimelineSkeleton } from '@/components/timeline/TimelineSkeleton';
+import { UnavailableShareCard } from '@/components/timeline/UnavailableShareCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -26,7 +27,9 @@ export function TimelineScreen(): ReactElement {
         header={<LiveRow />}
         onRefresh={useInvalidateBroadcasts()}
         keyExtractor={(post) => post.id}
-        renderItem={({ item }) => <TimelineCard post={item} />}
+        renderItem={({ item }) =>
+          item.owner ? <TimelineCard post={item} /> : <UnavailableShareCard share={item} />
+        }
         loadingView={<TimelineSkeleton />}
         emptyView={
           <EmptyState

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SharerLine } from './SharerLine';
 import { AccountRow } from '@/components/accounts/AccountRow';
 import { AudienceBadge } from '@/components/audience/AudienceBadge';
 import { EngagementBar } from '@/components/engagement/EngagementBar';
@@ -8,8 +9,6 @@ import { MediaBadge } from '@/components/media/MediaBadge';
 import { MediaCaption } from '@/components/media/MediaCaption';
 import { MediaRow } from '@/components/media/MediaRow';
 import { MediaTile } from '@/components/media/MediaTile';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import type { TimelinePost } from '@/domain/media/mediaViews';
 import { formatTimeAgo } from '@/lib/formatting/dates';
 import { formatNumber, joinDetails } from '@/lib/formatting/numbers';
@@ -31,17 +30,7 @@ export const TimelineCard = memo(function TimelineCard({
 
   return (
     <View testID="timeline-card" style={styles.card}>
-      {sharer && (
-        <View style={styles.sharer}>
-          <Icon name="paper-plane-outline" size="sm" color="textSecondary" />
-          <Text
-            variant="footnote"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.sharerText}
-          >{`${sharer.displayName} shared this with you`}</Text>
-        </View>
-      )}
+      {sharer && <SharerLine sharer={sharer} />}
       <AccountRow
         account={owner}
         avatarShape="square"
@@ -91,13 +80,5 @@ export const TimelineCard = memo(function TimelineCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },
-  sharer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-  },
-  sharerText: { flex: 1 },
   footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -95,6 +95,15 @@ export interface TimelinePost {
   engagement: Engagement;
 }
 
+/** A share whose source the viewer could see when it was made, and no longer can. */
+export interface UnavailableShare {
+  id: string;
+  sharer: AccountSummary;
+  owner: null;
+}
+
+export type TimelineItem = TimelinePost | UnavailableShare;
+
 export interface UploadState {
   mediaId: string;
   /** `missing` means that the caller has no record with this id. */

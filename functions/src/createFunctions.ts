@@ -1,9 +1,10 @@
 import { onInit } from 'firebase-functions/v2/core';
-import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { onTaskDispatched, type TaskQueueOptions } from 'firebase-functions/v2/tasks';
 import { handleApiRequest } from './api/handleApiRequest';
+import { deliverLiveComment, LIVE_COMMENT_TRIGGER_PATH } from './live/commentCopies';
 import { CONVERSATION_TRIGGER_PATH, handleConversationWrite } from './messages/handleConversationWrite';
 import type { ServerServices } from './services/interfaces/ServerServices';
 import type { Task } from './tasks/Task';
@@ -44,6 +45,11 @@ export function createFunctions({
       }),
   );
 
+  const liveCommentTrigger = onDocumentCreated(
+    { document: LIVE_COMMENT_TRIGGER_PATH, retry: true, secrets },
+    ({ params }) => deliverLiveComment(services, params),
+  );
+
   const taskQueues = Object.entries(TASK_QUEUES).map(([queueName, options]) => [
     queueName,
     onTaskDispatched<Task>({ ...options, rateLimits: rateLimits ?? options.rateLimits, secrets }, (request) =>
@@ -58,5 +64,10 @@ export function createFunctions({
     }),
   ]);
 
-  return { api, conversationTrigger, ...Object.fromEntries([...taskQueues, ...periodicJobs]) };
+  return {
+    api,
+    conversationTrigger,
+    liveCommentTrigger,
+    ...Object.fromEntries([...taskQueues, ...periodicJobs]),
+  };
 }

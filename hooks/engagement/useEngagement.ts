@@ -2,7 +2,7 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ProfileView } from '@/domain/accounts/accountViews';
 import type { CommentView, Engagement } from '@/domain/engagement/engagement';
-import type { TimelinePost } from '@/domain/media/mediaViews';
+import type { TimelineItem } from '@/domain/media/mediaViews';
 import { useActionMutation } from '@/hooks/queries/useActionMutation';
 import { mapPageItems, PAGE_OPTIONS, usePagedQuery, type PagedQuery } from '@/hooks/queries/usePagedQuery';
 import { useSession } from '@/hooks/session/useSession';
@@ -21,9 +21,11 @@ function updateCachedEngagement(
   );
   queryClient.setQueriesData(
     trpc.timeline.listPosts.pathFilter(),
-    mapPageItems<TimelinePost>((posts) =>
+    mapPageItems<TimelineItem>((posts) =>
       posts.map((post) =>
-        post.engagement.mediaId === mediaId ? { ...post, engagement: getNext(post.engagement) } : post,
+        post.owner && post.engagement.mediaId === mediaId
+          ? { ...post, engagement: getNext(post.engagement) }
+          : post,
       ),
     ),
   );

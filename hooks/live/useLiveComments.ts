@@ -1,22 +1,35 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { AccountSummary } from '@/domain/accounts/accountViews';
+import { RECENT_LIVE_COMMENT_COUNT } from '@/domain/limits';
 import { useAccountSummaries } from '@/hooks/audience/useAudienceQueries';
 import { useListenerQuery } from '@/hooks/queries/useListenerQuery';
 import { useServices } from '@/hooks/session/useServices';
 import { useSession } from '@/hooks/session/useSession';
 import {
   addLiveComment,
-  createLiveCommentsQuery,
+  createLiveCommentQueries,
   parseLiveComments,
   type LiveComment,
 } from '@/services/live/liveComments';
 
-/** Newest first. A comment is left out if its sender and the member block each other. */
+/** Newest first. A comment is left out until its sender is loaded, and if that account is deleted. */
 export function useLiveComments(broadcastId: string): (LiveComment & { sender: AccountSummary })[] {
   const { firestore } = useServices();
-  const query = useMemo(() => createLiveCommentsQuery(firestore, broadcastId), [firestore, broadcastId]);
-  const comments = useListenerQuery(`liveComments/${broadcastId}`, query, parseLiveComments).data ?? [];
+  const { accountId } = useSession();
+  const queries = useMemo(
+    () => createLiveCommentQueries(firestore, broadcastId, accountId),
+    [firestore, broadcastId, accountId],
+  );
+  const sent = useListenerQuery(`sentLiveComments/${broadcastId}`, queries.sent, parseLiveComments);
+  const received = useListenerQuery(
+    `receivedLiveComments/${broadcastId}`,
+    queries.received,
+    parseLiveComments,
+  );
+  const comments = [...(sent.data ?? []), ...(received.data ?? [])]
+    .sort((first, second) => second.sentAtMs - first.sentAtMs)
+    .slice(0, RECENT_LIVE_COMMENT_COUNT);
   const senders = useAccountSummaries([...new Set(comments.map(({ senderId }) => senderId))].sort());
   return comments.flatMap((comment) => {
     const sender = senders.find(({ id }) => id === comment.senderId);

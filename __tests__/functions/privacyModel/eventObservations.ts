@@ -1,5 +1,7 @@
+import { backend } from '../../support/testBackend';
 import { collectFacts, readIfFound } from './facts';
-import { isFollowing, listAdmittingContent } from './model';
+import { isBlockedEitherWay, isFollowing, listAdmittingContent } from './model';
+import { listDeliveredComments } from '@/dev/backend/liveComments';
 
 const listLiveBroadcasts = (model) => model.broadcasts.filter(({ isLive }) => isLive);
 
@@ -39,4 +41,18 @@ const liveRow = {
   listExpected: streams.listExpected,
 };
 
-export const EVENT_OBSERVATIONS = { events, streams, liveRow };
+// The rules tests cover the audience, so this reads only the broadcasts that admit the viewer.
+const liveComments = {
+  read: (model, viewer) =>
+    collectFacts(listAdmittingContent(model, viewer, listLiveBroadcasts(model)), async ({ id }) => {
+      await viewer.api.live.createStreamAccess({ broadcastId: id });
+      return listDeliveredComments(backend, viewer, id);
+    }),
+  listExpected: (model, viewer) =>
+    listAdmittingContent(model, viewer, listLiveBroadcasts(model))
+      .flatMap(({ comments }) => comments)
+      .filter(({ sender }) => sender !== viewer && !isBlockedEitherWay(model, sender, viewer))
+      .map(({ text }) => text),
+};
+
+export const EVENT_OBSERVATIONS = { events, streams, liveRow, liveComments };

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { saveEvent } from '../../support/eventFixtures';
+import { backend } from '../../support/testBackend';
 import { pickAudience } from './contentOperations';
+import { listAudienceMembers } from './model';
+import { sendLiveComment } from '@/dev/backend/liveComments';
 
 // Each title is a unique string, so a notification that shows one can be traced to its content.
 
@@ -32,11 +35,22 @@ async function startBroadcast(context) {
   const title = randomUUID();
   const { broadcastId } = await owner.api.live.createBroadcast({ title, audience });
   await owner.api.live.startBroadcast({ broadcastId });
-  model.broadcasts.push({ id: broadcastId, title, owner, audience, isLive: true });
+  model.broadcasts.push({ id: broadcastId, title, owner, audience, isLive: true, comments: [] });
   return [owner.handle, broadcastId, audience];
+}
+
+async function addLiveComment({ model, random }) {
+  const broadcast = random.pickItem(model.broadcasts.filter(({ isLive }) => isLive));
+  if (!broadcast) return null;
+  const sender = random.pickItem(listAudienceMembers(model, broadcast.owner, broadcast.audience));
+  const text = randomUUID();
+  await sendLiveComment(backend, sender, broadcast.id, text);
+  broadcast.comments.push({ sender, text });
+  return [sender.handle, broadcast.id];
 }
 
 export const EVENT_OPERATIONS = [
   { run: setEventAudience, weight: 2, readySetupCount: 2 },
   { run: startBroadcast, weight: 2, readySetupCount: 2 },
+  { run: addLiveComment, weight: 2, readySetupCount: 4 },
 ];

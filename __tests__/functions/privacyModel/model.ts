@@ -30,7 +30,7 @@ export function createModel(members) {
     attachments: [],
     /** { id, owner, audience } */
     events: [],
-    /** { id, title, owner, audience, isLive } */
+    /** { id, title, owner, audience, isLive, comments: [{ sender, text }] } */
     broadcasts: [],
   };
 }

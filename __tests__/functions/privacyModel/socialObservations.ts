@@ -92,22 +92,37 @@ const attachments = {
 
 // Shares and notifications reach those who qualified when they were sent, and no one later.
 
+function listReceivedShares(model, viewer) {
+  return model.shares.filter(
+    ({ circle }) =>
+      model.circles.includes(circle) &&
+      circle.members.has(viewer) &&
+      isFollowing(model, viewer, circle.owner),
+  );
+}
+
 const circleShares = {
   isUpperBound: true,
   read: async (_, viewer) =>
-    (await viewer.api.timeline.listPosts({})).items.flatMap(({ sharer, previewMedia }) =>
-      sharer ? `${sharer.id} shared ${previewMedia[0].id}` : [],
+    (await viewer.api.timeline.listPosts({})).items.flatMap(({ sharer, owner, previewMedia }) =>
+      sharer && owner ? `${sharer.id} shared ${previewMedia[0].id}` : [],
     ),
   listExpected: (model, viewer) =>
-    model.shares
-      .filter(
-        ({ circle, media }) =>
-          model.circles.includes(circle) &&
-          circle.members.has(viewer) &&
-          isFollowing(model, viewer, circle.owner) &&
-          canSeeMedia(model, viewer, media),
-      )
+    listReceivedShares(model, viewer)
+      .filter(({ media }) => canSeeMedia(model, viewer, media))
       .map(({ circle, media }) => `${circle.owner.id} shared ${media.id}`),
+};
+
+const unavailableShares = {
+  isUpperBound: true,
+  read: async (_, viewer) =>
+    (await viewer.api.timeline.listPosts({})).items
+      .filter(({ owner }) => !owner)
+      .map(({ sharer }) => sharer.id),
+  listExpected: (model, viewer) =>
+    listReceivedShares(model, viewer)
+      .filter(({ media }) => !canSeeMedia(model, viewer, media))
+      .map(({ circle }) => circle.owner.id),
 };
 
 const notifications = {
@@ -134,5 +149,6 @@ export const SOCIAL_OBSERVATIONS = {
   reposts,
   attachments,
   circleShares,
+  unavailableShares,
   notifications,
 };

@@ -113,6 +113,8 @@ export const PURGE_STEPS: PurgeStep[] = [
   createSingleStep(deleteLogin),
   createSingleStep(deleteAccountBroadcasts),
   createGroupStep('participants', 'accountId'),
+  createGroupStep('commentCopies', 'senderId'),
+  createGroupStep('commentCopies', 'recipientId'),
   createCollectionStep('pushTokens', 'accountId'),
   createCollectionStep('searchEntries', 'accountId'),
   createSingleStep(deleteAccountEvents),

@@ -10,6 +10,7 @@ import { getAccounts } from '@/functions/src/accounts/accountDocuments';
 import { ApiError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
 import { readPage } from '@/functions/src/firestore/readPage';
+import { deleteBlockedCopies } from '@/functions/src/live/commentCopies';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 const accountInputSchema = z.object({ accountId: idSchema });
@@ -36,6 +37,7 @@ async function blockAccount(services: ServerServices, block: BlockPair): Promise
   }
   if (!(await readBlockedAccount(services, blockedId))) return;
   await writeBlock(services, block, true);
+  await deleteBlockedCopies(services.firestore, block);
   await services.taskScheduler.enqueueTask({ type: 'revokeIndividualGrants', ...block });
   await services.taskScheduler.enqueueTask({ type: 'syncTimeline', ownerId: blockerId, viewerId: blockedId });
   await services.taskScheduler.enqueueTask({ type: 'syncTimeline', ownerId: blockedId, viewerId: blockerId });

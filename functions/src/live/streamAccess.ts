@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getParticipants } from './broadcastDocuments';
 import { readVisibleBroadcast } from './broadcastViews';
+import { deliverRecentComments } from './commentCopies';
 import { idSchema } from '@/domain/identifiers';
 import { STREAM_TOKEN_LIFETIME_SEC } from '@/domain/limits';
 import type { StreamAccess, StreamAction } from '@/domain/live/broadcasts';
@@ -47,6 +48,8 @@ export async function createStreamAccess(
   await getParticipants(services.firestore, broadcastId)
     .doc(accountId)
     .set({ accountId, tokenHash: hash('sha256', token), tokenExpiresAtMs }, { merge: true });
+  // After the participant is stored, so that no comment falls between this delivery and the trigger's.
+  await deliverRecentComments(services, broadcastId, accountId);
   return { url: services.liveGateway.getStreamUrl(broadcastId, action), token };
 }
 

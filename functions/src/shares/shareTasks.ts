@@ -1,5 +1,7 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
+import { AccessReader } from '@/functions/src/access/AccessReader';
 import { getRelationships } from '@/functions/src/access/relationships';
+import { readMediaWithOwner } from '@/functions/src/media/readMediaWithOwner';
 import { notifyAccounts } from '@/functions/src/notifications/notificationTasks';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 import type { TaskHandlers } from '@/functions/src/tasks/TaskHandlers';
@@ -14,7 +16,7 @@ export interface ShareTask {
   afterMemberId?: string;
 }
 
-/** Notifies one batch of a circle's members, and indexes the share for those who follow the sharer. */
+/** Notifies one batch of a circle's members, and indexes the share for those who follow the sharer and can see it. */
 async function shareToCircle(services: ServerServices, task: ShareTask): Promise<void> {
   const { firestore } = services;
   const { sharerId, share, afterMemberId } = task;
@@ -33,9 +35,13 @@ async function shareToCircle(services: ServerServices, task: ShareTask): Promise
     indexedAt: FieldValue.serverTimestamp(),
   };
   const batch = firestore.batch();
-  for (const member of members) {
-    if (member.data().isFollower) batch.set(getTimelineEntries(firestore, member.id).doc(entryId), entry);
-  }
+  await Promise.all(
+    members.map(async (member) => {
+      if (!member.data().isFollower) return;
+      if (await readMediaWithOwner(new AccessReader(services, member.id), share.mediaId))
+        batch.set(getTimelineEntries(firestore, member.id).doc(entryId), entry);
+    }),
+  );
   await batch.commit();
   await notifyAccounts(
     services,

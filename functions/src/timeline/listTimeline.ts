@@ -2,7 +2,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { pruneTimelineEntry } from './pruneTimelineEntry';
 import { getTimelineEntries, type CircleShare, type TimelineEntry } from './timelineDocuments';
 import { TIMELINE_PAGE_SIZE, TIMELINE_PREVIEW_COUNT } from '@/domain/limits';
-import type { TimelinePost } from '@/domain/media/mediaViews';
+import type { TimelineItem, TimelinePost, UnavailableShare } from '@/domain/media/mediaViews';
 import type { Page } from '@/domain/pagination';
 import { AccessReader, type OwnerAccess } from '@/functions/src/access/AccessReader';
 import { readVisibleGroups } from '@/functions/src/access/accessGroups';
@@ -15,6 +15,7 @@ import { readMediaWithOwner } from '@/functions/src/media/readMediaWithOwner';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 type PostContent = Pick<TimelinePost, 'owner' | 'sharer' | 'mediaCount' | 'previewMedia'>;
+type EntryContent = PostContent | Omit<UnavailableShare, 'id'>;
 
 async function readPostContent(
   reader: AccessReader,
@@ -42,50 +43,50 @@ async function readShareContent(
   reader: AccessReader,
   sharerAccess: OwnerAccess,
   share: CircleShare,
-): Promise<PostContent | null> {
+): Promise<EntryContent | null> {
   if (!sharerAccess.viewer.relationship.circleIds.includes(share.circleId)) return null;
+  const sharer = await createAccountSummary(reader.services, sharerAccess);
   const source = await readMediaWithOwner(reader, share.mediaId);
-  return (
-    source && {
-      owner: source.owner,
-      sharer: await createAccountSummary(reader.services, sharerAccess),
-      mediaCount: 1,
-      previewMedia: [source.media],
-    }
-  );
+  return source
+    ? { sharer, owner: source.owner, mediaCount: 1, previewMedia: [source.media] }
+    : { sharer, owner: null };
 }
 
 async function readEntryContent(
   reader: AccessReader,
   entry: QueryDocumentSnapshot<TimelineEntry>,
-): Promise<PostContent | null> {
+): Promise<EntryContent | null> {
   const { ownerId, share } = entry.data();
   const access = await reader.readOwnerAccess(ownerId);
   if (!access?.viewer.relationship.isFollower) return null;
   return share ? readShareContent(reader, access, share) : readPostContent(reader, access, entry.id);
 }
 
-async function createTimelinePost(
+async function createTimelineItem(
   reader: AccessReader,
   entry: QueryDocumentSnapshot<TimelineEntry>,
-): Promise<TimelinePost | null> {
+): Promise<TimelineItem | null> {
   const content = await readEntryContent(reader, entry);
-  if (!content) await pruneTimelineEntry(entry);
-  const leadMedia = content?.previewMedia[0];
+  if (!content) {
+    await pruneTimelineEntry(entry);
+    return null;
+  }
+  if (!content.owner) return { ...content, id: entry.id };
+  const [leadMedia] = content.previewMedia;
   const engagement = leadMedia && (await readEngagement(reader, leadMedia.id));
-  return content && engagement ? { ...content, id: entry.id, engagement } : null;
+  return engagement ? { ...content, id: entry.id, engagement } : null;
 }
 
 export function listTimeline(
   services: ServerServices,
   viewerId: string,
   cursor?: string | null,
-): Promise<Page<TimelinePost>> {
+): Promise<Page<TimelineItem>> {
   const reader = new AccessReader(services, viewerId);
   return readPage({
     query: getTimelineEntries(services.firestore, viewerId).orderBy('sortKey', 'desc'),
     cursor,
     pageSize: TIMELINE_PAGE_SIZE,
-    createItem: (entry) => createTimelinePost(reader, entry),
+    createItem: (entry) => createTimelineItem(reader, entry),
   });
 }
