@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { AuthScreenProps } from '@/app/navigation/routes';
-import { EMAIL_INPUT_PROPS } from '@/components/auth/inputProps';
+import { EmailField } from '@/components/auth/CredentialFields';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
@@ -36,10 +35,9 @@ export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'Rese
       ) : (
         <ScreenBody>
           <PageTitle title="Reset your password" subtitle="We’ll send you a link to set a new one." />
-          <FormTextField
+          <EmailField
             control={control}
             name="email"
-            {...EMAIL_INPUT_PROPS}
             enterKeyHint="send"
             onSubmitEditing={() => submitForm()}
           />

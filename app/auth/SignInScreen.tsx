@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { AuthScreenProps } from '@/app/navigation/routes';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/auth/inputProps';
+import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
@@ -25,18 +24,10 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
       <ScreenHeader />
       <ScreenBody>
         <PageTitle title="Welcome back" subtitle="Sign in to your journal." />
-        <FormTextField
-          control={control}
-          name="email"
-          {...EMAIL_INPUT_PROPS}
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus('password')}
-        />
-        <FormTextField
+        <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+        <PasswordField
           control={control}
           name="password"
-          {...PASSWORD_INPUT_PROPS}
-          autoComplete="current-password"
           enterKeyHint="go"
           onSubmitEditing={() => submitForm()}
         />

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { AuthScreenProps } from '@/app/navigation/routes';
 import { AccountTypeField } from '@/components/accounts/AccountTypeField';
+import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
 import { HandleField } from '@/components/auth/HandleField';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/auth/inputProps';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
@@ -28,17 +27,10 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
       <ScreenHeader />
       <ScreenBody>
         <PageTitle title="Create your account" subtitle="New posts start out visible to friends only." />
-        <FormTextField
-          control={control}
-          name="email"
-          {...EMAIL_INPUT_PROPS}
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus('password')}
-        />
-        <FormTextField
+        <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+        <PasswordField
           control={control}
           name="password"
-          {...PASSWORD_INPUT_PROPS}
           autoComplete="new-password"
           hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
           enterKeyHint="next"

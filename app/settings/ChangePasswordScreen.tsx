@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { MemberScreenProps } from '@/app/navigation/routes';
-import { PASSWORD_INPUT_PROPS } from '@/components/auth/inputProps';
+import { PasswordField } from '@/components/auth/CredentialFields';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -25,17 +24,10 @@ export function ChangePasswordScreen({ navigation }: MemberScreenProps<'ChangePa
     <Screen>
       <ScreenHeader title="Change password" />
       <ScreenBody>
-        <FormTextField
-          control={control}
-          name="currentPassword"
-          {...PASSWORD_INPUT_PROPS}
-          label="Current password"
-          autoComplete="current-password"
-        />
-        <FormTextField
+        <PasswordField control={control} name="currentPassword" label="Current password" />
+        <PasswordField
           control={control}
           name="newPassword"
-          {...PASSWORD_INPUT_PROPS}
           label="New password"
           autoComplete="new-password"
           hint={`At least ${MIN_PASSWORD_LENGTH} characters. Your other phones are signed out within an hour.`}

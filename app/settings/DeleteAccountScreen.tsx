@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { MemberScreenProps } from '@/app/navigation/routes';
-import { PASSWORD_INPUT_PROPS } from '@/components/auth/inputProps';
+import { PasswordField } from '@/components/auth/CredentialFields';
 import { ConfirmSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
@@ -40,12 +39,7 @@ export function DeleteAccountScreen({ navigation }: MemberScreenProps<'DeleteAcc
           message="Want to keep your originals? Download them first."
           action={{ label: 'Export', onPress: () => navigation.navigate('Export') }}
         />
-        <FormTextField
-          control={control}
-          name="password"
-          {...PASSWORD_INPUT_PROPS}
-          autoComplete="current-password"
-        />
+        <PasswordField control={control} name="password" />
         {deleteMutation.isError && <ErrorNotice error={deleteMutation.error} onRetry={submitForm} />}
         <Button
           label="Delete account"

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { EventList, useNewEventAction } from '@/components/events/EventList';
+import { EventList } from '@/components/events/EventList';
+import { useNewEventAction } from '@/components/events/useNewEventAction';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AlbumCover } from './AlbumCover';
 import { useAlbumAudienceLabel } from './useAlbumAudienceLabel';
 import { PRIVACY_LABELS } from '@/components/audience/privacyLabels';
-import { useDeferredAction } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,6 +16,7 @@ import type { Audience } from '@/domain/visibility/audience';
 import { useCreateAlbumMutation } from '@/hooks/albums/useAlbumMutations';
 import { getAlbumReference, useAlbumListQuery } from '@/hooks/albums/useAlbumQueries';
 import { useSession } from '@/hooks/session/useSession';
+import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
 import { formatCount, joinDetails } from '@/lib/formatting/numbers';
 
 interface AlbumChoices {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { CircleIcon } from '@/components/circles/CircleIcon';
-import { useDeferredAction } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -12,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { CircleView } from '@/domain/circles/circleSchemas';
 import { MAX_AUDIENCE_CIRCLES } from '@/domain/limits';
 import { useCirclesQuery } from '@/hooks/circles/useCircles';
+import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
 import { formatCount } from '@/lib/formatting/numbers';
 import { showToast } from '@/stores/toastStore';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useDeferredAction } from '@/components/ui/ActionSheet';
 import { NameForm } from '@/components/ui/NameForm';
 import { Sheet } from '@/components/ui/Sheet';
 import { circleNameSchema, type CircleView } from '@/domain/circles/circleSchemas';
 import { useSaveCircleMutation } from '@/hooks/circles/useCircles';
+import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
 
 interface CircleNameSheetProps {
   isOpen: boolean;

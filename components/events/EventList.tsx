@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventCard } from './EventCard';
-import type { ButtonProps } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import type { EventSummary } from '@/domain/events/eventViews';
@@ -38,11 +36,6 @@ export function EventList({ header, ...listProps }: EventListProps): ReactElemen
       loadingView={<EventSkeleton />}
     />
   );
-}
-
-export function useNewEventAction(): ButtonProps {
-  const navigation = useNavigation();
-  return { label: 'New event', icon: 'add', onPress: () => navigation.navigate('EventEditor', {}) };
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { EventList, useNewEventAction } from './EventList';
+import { EventList } from './EventList';
+import { useNewEventAction } from './useNewEventAction';
 import type { ProfileTabProps } from '@/components/profile/ProfileTabProps';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useHostEventsQuery } from '@/hooks/events/useEventQueries';

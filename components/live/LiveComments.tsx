@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/accounts/Avatar';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { CommentForm } from '@/components/engagement/CommentForm';
 import { Text } from '@/components/ui/Text';
-import { TextComposer } from '@/components/ui/TextComposer';
 import { liveCommentSchema } from '@/domain/live/broadcasts';
 import { useAddLiveCommentMutation, useLiveComments } from '@/hooks/live/useLiveComments';
 import { SPACING } from '@/lib/theme/metrics';
@@ -11,15 +10,8 @@ import { SPACING } from '@/lib/theme/metrics';
 const LIST_HEIGHT = 220;
 
 export function LiveComments({ broadcastId }: { broadcastId: string }): ReactElement {
-  const [text, setText] = useState('');
   const comments = useLiveComments(broadcastId);
   const addMutation = useAddLiveCommentMutation(broadcastId);
-
-  function sendComment(commentText: string): void {
-    addMutation.mutate(commentText, {
-      onSuccess: () => setText((currentText) => (currentText === text ? '' : currentText)),
-    });
-  }
 
   return (
     <>
@@ -40,19 +32,7 @@ export function LiveComments({ broadcastId }: { broadcastId: string }): ReactEle
           </View>
         )}
       />
-      {addMutation.isError && (
-        <View style={styles.notice}>
-          <ErrorNotice error={addMutation.error} onRetry={() => sendComment(addMutation.variables)} />
-        </View>
-      )}
-      <TextComposer
-        label="Add a comment"
-        text={text}
-        onChangeText={setText}
-        schema={liveCommentSchema}
-        isSending={addMutation.isPending}
-        onSend={sendComment}
-      />
+      <CommentForm schema={liveCommentSchema} mutation={addMutation} onSend={addMutation.mutate} />
     </>
   );
 }
@@ -66,5 +46,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   texts: { flex: 1 },
-  notice: { paddingHorizontal: SPACING.md },
 });

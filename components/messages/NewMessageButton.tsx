@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AccountPicker } from '@/components/accounts/AccountPicker';
-import { useDeferredAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 
 export function NewMessageButton(): ReactElement {

@@ -5,7 +5,7 @@ import { SignedImage } from '@/components/media/SignedImage';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { NOTIFICATION_TYPES, type NotificationView } from '@/domain/notifications/notifications';
-import { useOpenLink } from '@/hooks/notifications/usePush';
+import { useOpenLink } from '@/hooks/links/useOpenLink';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { formatTimeAgo } from '@/lib/formatting/dates';
 import { RADII, SIZES, SPACING } from '@/lib/theme/metrics';

@@ -1,10 +1,11 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { OptionGroup, OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
 
 export interface Confirmation {
   title: string;
@@ -27,24 +28,6 @@ export interface SheetAction {
 interface DisclosureProps {
   isOpen: boolean;
   onClose: () => void;
-}
-
-/** Defers an action until the sheet has closed, so that the action can open a picker, a screen or a sheet. */
-export function useDeferredAction(onClose: () => void): {
-  closeAndRun: (action: () => void) => void;
-  runDeferred: () => void;
-} {
-  const deferredAction = useRef<(() => void) | null>(null);
-  return {
-    closeAndRun: (action) => {
-      deferredAction.current = action;
-      onClose();
-    },
-    runDeferred: () => {
-      deferredAction.current?.();
-      deferredAction.current = null;
-    },
-  };
 }
 
 function ConfirmationBody({

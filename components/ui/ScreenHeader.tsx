@@ -10,18 +10,11 @@ interface ScreenHeaderProps {
   title?: string;
   /** `close` is for a screen that slides up. */
   dismissal?: 'back' | 'close';
-  /** Defaults to going back. */
-  onDismiss?: () => void;
   actions?: ReactNode;
 }
 
 /** The header of a pushed screen, with a centred title. */
-export function ScreenHeader({
-  title,
-  dismissal = 'back',
-  onDismiss,
-  actions,
-}: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, dismissal = 'back', actions }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const sideStyle = [styles.side, actions === undefined && styles.narrowSide];
@@ -31,7 +24,7 @@ export function ScreenHeader({
         <IconButton
           icon={dismissal === 'back' ? 'chevron-back' : 'close'}
           label={dismissal === 'back' ? 'Back' : 'Close'}
-          onPress={onDismiss ?? navigation.goBack}
+          onPress={navigation.goBack}
         />
       </View>
       {title !== undefined && (

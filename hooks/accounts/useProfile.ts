@@ -2,6 +2,7 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { randomUUID } from 'expo-crypto';
 import type { ProfileView } from '@/domain/accounts/accountViews';
 import { postDetailsSchema } from '@/domain/media/mediaSchemas';
+import { useActionMutation } from '@/hooks/queries/useActionMutation';
 import { useServices } from '@/hooks/session/useServices';
 import { useSession } from '@/hooks/session/useSession';
 import { UserFacingError } from '@/services/api/apiErrors';
@@ -49,10 +50,8 @@ export function useChangeAvatarMutation(): UseMutationResult<void, Error, void> 
 
 export function useRemoveAvatarMutation(): UseMutationResult<void, Error, void> {
   const { api, trpc, queryClient } = useSession();
-  const mutation: UseMutationResult<void, Error, void> = useMutation({
+  return useActionMutation({
     mutationFn: () => api.accounts.removeAvatar.mutate(),
     onSuccess: () => queryClient.invalidateQueries(trpc.accounts.pathFilter()),
-    onError: (error) => showErrorToast(error, () => mutation.mutate()),
   });
-  return mutation;
 }

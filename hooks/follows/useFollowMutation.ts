@@ -1,11 +1,11 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { FollowStatus, ProfileView } from '@/domain/accounts/accountViews';
 import { useEnablePush } from '@/hooks/notifications/usePush';
+import { useActionMutation } from '@/hooks/queries/useActionMutation';
 import { mapPageItems } from '@/hooks/queries/usePagedQuery';
 import { useSession } from '@/hooks/session/useSession';
 import type { AccountSession } from '@/stores/session/createAccountSession';
-import { showErrorToast } from '@/stores/toastStore';
 
 interface FollowChange {
   profile: ProfileView;
@@ -53,7 +53,7 @@ export function useFollowMutation(): UseMutationResult<FollowStatus, Error, Foll
   const session = useSession();
   const { api, trpc, queryClient } = session;
   const enablePush = useEnablePush();
-  const mutation: UseMutationResult<FollowStatus, Error, FollowChange> = useMutation({
+  return useActionMutation({
     // Quick taps reach the server in the order in which they were made.
     scope: { id: 'follows' },
     mutationFn: ({ profile, isFollowing }) =>
@@ -64,10 +64,7 @@ export function useFollowMutation(): UseMutationResult<FollowStatus, Error, Foll
       void impactAsync(ImpactFeedbackStyle.Light);
       setCachedFollow(session, change.profile.id, getExpectedStatus(change));
     },
-    onError: (error, change) => {
-      setCachedFollow(session, change.profile.id, getFollowStatus(change.profile));
-      showErrorToast(error, () => mutation.mutate(change));
-    },
+    onRollback: ({ profile }) => setCachedFollow(session, profile.id, getFollowStatus(profile)),
     onSuccess: (status, { profile }) => {
       setCachedFollow(session, profile.id, status);
       if (status !== 'none') enablePush();
@@ -76,5 +73,4 @@ export function useFollowMutation(): UseMutationResult<FollowStatus, Error, Foll
       void queryClient.invalidateQueries(trpc.albums.pathFilter());
     },
   });
-  return mutation;
 }

@@ -1,16 +1,17 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 import type { OwnerMediaDetails } from '@/domain/media/mediaViews';
+import { useActionMutation } from '@/hooks/queries/useActionMutation';
 import { useServices } from '@/hooks/session/useServices';
 import { useSession } from '@/hooks/session/useSession';
 import { openAppSettings } from '@/services/permissions/openAppSettings';
-import { showErrorToast, showToast } from '@/stores/toastStore';
+import { showToast } from '@/stores/toastStore';
 
 type OriginalFile = OwnerMediaDetails & { mediaId: string };
 
 export function useSaveOriginalMutation(): UseMutationResult<'saved' | 'refused', Error, OriginalFile> {
   const { mediaSaver } = useServices();
   const { mediaStore } = useSession();
-  const mutation: UseMutationResult<'saved' | 'refused', Error, OriginalFile> = useMutation({
+  return useActionMutation({
     onMutate: () => showToast({ message: 'Saving the original…' }),
     mutationFn: async ({ mediaId, originalKey, originalFormat }) =>
       mediaSaver.saveToLibrary(await mediaStore.getUrl(originalKey), `dayroll-${mediaId}.${originalFormat}`),
@@ -23,7 +24,5 @@ export function useSaveOriginalMutation(): UseMutationResult<'saved' | 'refused'
               action: { label: 'Open Settings', onPress: openAppSettings },
             },
       ),
-    onError: (error, original) => showErrorToast(error, () => mutation.mutate(original)),
   });
-  return mutation;
 }

@@ -1,8 +1,9 @@
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useActionMutation } from '@/hooks/queries/useActionMutation';
 import { useSession } from '@/hooks/session/useSession';
 import type { ApiClient } from '@/services/api/createApiClient';
-import { showErrorToast, showToast } from '@/stores/toastStore';
+import { showToast } from '@/stores/toastStore';
 
 const POLL_INTERVAL_MS = 2000;
 
@@ -14,15 +15,13 @@ export interface RenditionChange {
 /** Changes how one of the member's posted items is shown, then refetches whatever shows it. */
 export function useRenditionMutation(): UseMutationResult<void, Error, RenditionChange> {
   const { api, trpc, queryClient } = useSession();
-  const mutation: UseMutationResult<void, Error, RenditionChange> = useMutation({
+  return useActionMutation({
     mutationFn: ({ sendRequest }) => sendRequest(api.renditions),
     onSuccess: (_, { successMessage }) => {
       showToast({ message: successMessage });
       return queryClient.invalidateQueries(trpc.media.pathFilter());
     },
-    onError: (error, change) => showErrorToast(error, () => mutation.mutate(change)),
   });
-  return mutation;
 }
 
 /** Polls an item whose renditions are being replaced, and refetches the lists once they are. */

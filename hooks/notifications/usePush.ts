@@ -1,7 +1,8 @@
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { getConversationLink, LINK_PREFIX } from '@/domain/links/appLinks';
+import { getConversationLink } from '@/domain/links/appLinks';
 import type { DeviceToken, PushPayload } from '@/domain/notifications/notifications';
+import { useOpenLink } from '@/hooks/links/useOpenLink';
 import { useServices } from '@/hooks/session/useServices';
 import { useSession } from '@/hooks/session/useSession';
 import type { ApiClient } from '@/services/api/createApiClient';
@@ -46,11 +47,6 @@ export function useDisablePush(): () => Promise<void> {
     await Promise.allSettled([withTimeout(removal, TOKEN_REMOVAL_TIMEOUT_MS)]);
     await Promise.allSettled([pushService.unregister()]);
   };
-}
-
-export function useOpenLink(): (link: string) => void {
-  const linkTo = useLinkTo();
-  return (link) => link.startsWith(LINK_PREFIX) && linkTo(link.replace(LINK_PREFIX, '/'));
 }
 
 /** Keeps the token current, shows a push that arrives in the app, and opens the target of a tapped one. */

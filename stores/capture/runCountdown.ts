@@ -1,14 +1,4 @@
-function waitOneSecond(signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(finishWait, 1000);
-    function finishWait(): void {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', finishWait);
-      resolve();
-    }
-    signal.addEventListener('abort', finishWait);
-  });
-}
+import { sleep } from '@/lib/async/sleep';
 
 /** Reports each remaining second, then null. Returns false if it was aborted. */
 export async function runCountdown(
@@ -18,7 +8,7 @@ export async function runCountdown(
 ): Promise<boolean> {
   for (let remainingSec = durationSec; remainingSec > 0 && !signal.aborted; remainingSec -= 1) {
     onTick(remainingSec);
-    await waitOneSecond(signal);
+    await sleep(1000, signal);
   }
   onTick(null);
   return !signal.aborted;

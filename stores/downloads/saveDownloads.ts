@@ -1,5 +1,6 @@
 import type { MediaView } from '@/domain/media/mediaViews';
 import type { PreviewViewer } from '@/domain/visibility/previewViewer';
+import { sleep } from '@/lib/async/sleep';
 import { isUnavailableError } from '@/services/api/apiErrors';
 import type { ApiClient } from '@/services/api/createApiClient';
 import type { MediaSaver } from '@/services/interfaces/MediaSaver';
@@ -53,7 +54,7 @@ async function saveItem(
       const download = await api.downloads.prepareDownload.mutate({ mediaId, shouldRetry: pollIndex === 0 });
       if (download.status === 'failed') return 'failed';
       if (download.status === 'ready') return await mediaSaver.saveToLibrary(download.url, download.fileName);
-      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+      await sleep(POLL_INTERVAL_MS, signal);
     }
     return 'stopped';
   } catch (error) {

@@ -6,6 +6,17 @@ import type { MediaDocument } from '@/functions/src/media/mediaDocuments';
 import { getConversations, getMessages } from '@/functions/src/messages/conversationDocuments';
 import type { ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
 
+const ITEM_FIELD_NAMES = [
+  'caption',
+  'altText',
+  'keywords',
+  'locationName',
+  'albumId',
+  'audience',
+  'journalDate',
+  'uploadedAt',
+] as const;
+
 function formatRecord(record: object): string {
   return JSON.stringify(record, (_, value: unknown) =>
     value instanceof Timestamp ? value.toDate().toISOString() : value,
@@ -114,18 +125,7 @@ export async function createMediaEntries(
   const entries: ArchiveEntry[] = [];
   const records: object[] = [];
   for (const media of items) {
-    const {
-      output,
-      id,
-      caption,
-      altText,
-      keywords,
-      locationName,
-      albumId,
-      audience,
-      journalDate,
-      uploadedAt,
-    } = media;
+    const { id, output } = media;
     if (!output) continue;
     const { originalKey, editedKey, originalFormat, sha256 } = output;
     const path = `${getItemPath(media)}.${originalFormat}`;
@@ -139,14 +139,7 @@ export async function createMediaEntries(
       id,
       path,
       sha256,
-      caption,
-      altText,
-      keywords,
-      locationName,
-      albumId,
-      audience,
-      journalDate,
-      uploadedAt,
+      ...Object.fromEntries(ITEM_FIELD_NAMES.map((name) => [name, media[name]])),
     });
   }
   return [...entries, createJsonEntry(captionsPath, () => records)];
