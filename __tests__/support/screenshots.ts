@@ -3,10 +3,15 @@ import { expect } from '@playwright/test';
 /** Long enough for a transition and an image's fade. No assertion depends on it. */
 const SETTLE_TIME_MS = 600;
 
+function getPhoneHeight(width) {
+  if (width < 360) return 640;
+  return width < 420 ? 844 : 932;
+}
+
 /** Gives the page a phone's safe area and, with SCREEN_WIDTH set, another width than 390 points. */
 export async function preparePhone(page) {
   const width = Number(process.env.SCREEN_WIDTH ?? 390);
-  await page.setViewportSize({ width, height: width < 360 ? 640 : 844 });
+  await page.setViewportSize({ width, height: getPhoneHeight(width) });
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 24 } });
 }

@@ -11,6 +11,7 @@ import { TopBar } from '@/components/ui/ScreenHeader';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { newAccountSchema, type NewAccount } from '@/domain/accounts/accountSchemas';
 import { useClaimHandleMutation, useSignOutMutation } from '@/hooks/auth/useAuthMutations';
+import { getApiErrorCode } from '@/services/api/apiErrors';
 import { useOnboardingStore } from '@/stores/auth/onboardingStore';
 
 /** Where sign-up resumes when the login exists and the handle has not been claimed. */
@@ -24,6 +25,7 @@ export function ClaimHandleScreen(): ReactElement {
   });
   const submitForm = handleSubmit((values) => claimMutation.mutate(values));
   const error = claimMutation.isIdle ? failedClaim?.error : claimMutation.error;
+  const isHandleTaken = getApiErrorCode(error) === 'CONFLICT';
 
   return (
     <Screen>
@@ -35,7 +37,7 @@ export function ClaimHandleScreen(): ReactElement {
         <PageTitle title="Choose your handle" subtitle="Your login is ready. This is the last step." />
         <HandleField control={control} name="handle" />
         <AccountTypeField control={control} name="accountType" />
-        {Boolean(error) && <ErrorNotice error={error} onRetry={submitForm} />}
+        {Boolean(error) && <ErrorNotice error={error} onRetry={isHandleTaken ? undefined : submitForm} />}
         <Button label="Continue" isLoading={claimMutation.isPending} onPress={submitForm} />
       </ScreenBody>
     </Screen>

@@ -1,29 +1,21 @@
 import type { ReactElement } from 'react';
 import type { MemberScreenProps } from '@/app/navigation/routes';
-import { EventDetails } from '@/components/events/EventDetails';
 import { EventSkeleton } from '@/components/events/EventList';
-import { EventMenu } from '@/components/events/EventMenu';
-import { RsvpBar } from '@/components/events/RsvpBar';
+import { EventPage } from '@/components/events/EventPage';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { QueryFallback } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useEventQuery } from '@/hooks/events/useEventQueries';
 
 export function EventScreen({ route }: MemberScreenProps<'Event'>): ReactElement {
   const eventQuery = useEventQuery(route.params.eventId);
+  if (eventQuery.data) return <EventPage event={eventQuery.data} />;
   return (
     <Screen>
-      <ScreenHeader title="Event" actions={eventQuery.data && <EventMenu event={eventQuery.data} />} />
+      <ScreenHeader />
       <OfflineBanner />
-      <QueryBoundary query={eventQuery} loadingView={<EventSkeleton />}>
-        {(event) => (
-          <>
-            <EventDetails event={event} />
-            <RsvpBar event={event} />
-          </>
-        )}
-      </QueryBoundary>
+      <QueryFallback query={eventQuery} loadingView={<EventSkeleton />} />
     </Screen>
   );
 }

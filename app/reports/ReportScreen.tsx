@@ -31,7 +31,7 @@ export function ReportScreen({ navigation, route }: MemberScreenProps<'Report'>)
           title="Thank you for telling us"
           message={`You can also block ${account.displayName}. ${blockAction.confirmation?.message}`}
         />
-        <ScreenFooter>
+        <ScreenFooter hasDivider={false}>
           <Button label={`Block ${account.displayName}`} variant="danger" onPress={blockAction.onPress} />
           <Button label="Done" variant="secondary" onPress={navigation.goBack} />
         </ScreenFooter>

@@ -23,11 +23,11 @@ export function ExportScreen(): ReactElement {
               <ScreenBody>
                 <ExportStatus {...currentExport} />
               </ScreenBody>
-              <ScreenFooter>
-                {currentExport.status !== 'running' && (
+              {currentExport.status !== 'running' && (
+                <ScreenFooter hasDivider={false}>
                   <Button label="Start a new export" variant="secondary" {...startProps} />
-                )}
-              </ScreenFooter>
+                </ScreenFooter>
+              )}
             </>
           ) : (
             <EmptyState

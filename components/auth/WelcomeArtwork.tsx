@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LandscapeFrame } from './LandscapeFrame';
+import { LandscapeFrame } from '@/components/artwork/LandscapeFrame';
 import { useColors } from '@/hooks/ui/useTheme';
-import { WELCOME_ROWS } from '@/lib/auth/welcomeLandscapes';
+import { WELCOME_ROWS } from '@/lib/artwork/landscapes';
 import { SIZES } from '@/lib/theme/metrics';
 
 export function WelcomeArtwork(): ReactElement {

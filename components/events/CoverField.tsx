@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { EventCover } from './EventCover';
+import { View } from 'react-native';
+import { CoverPhoto } from './EventCover';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { EventSummary } from '@/domain/events/eventViews';
-import { RADII } from '@/lib/theme/metrics';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
+import { RADII, SPACING } from '@/lib/theme/metrics';
 import type { LocalMedia } from '@/stores/uploads/localMedia';
 
 interface CoverFieldProps {
@@ -14,12 +18,21 @@ interface CoverFieldProps {
 }
 
 export function CoverField({ onPick, onRemove, ...covers }: CoverFieldProps): ReactElement {
-  if (!covers.cover && !covers.localCover)
-    return <Button label="Add a cover" icon="image-outline" variant="secondary" onPress={onPick} />;
+  const styles = useStyles();
+  if (!covers.cover && !covers.localCover) {
+    return (
+      <Touchable aria-label="Add a cover" onPress={() => onPick()} style={styles.placeholder}>
+        <Icon name="image-outline" size="lg" color="accentText" />
+        <Text weight="semibold" color="accentText">
+          Add a cover
+        </Text>
+      </Touchable>
+    );
+  }
   return (
     <View>
       <View style={styles.frame}>
-        <EventCover {...covers} aspectRatio={2.2} />
+        <CoverPhoto {...covers} />
       </View>
       <View style={styles.actions}>
         <Button label="Change cover" variant="link" onPress={onPick} />
@@ -29,7 +42,14 @@ export function CoverField({ onPick, onRemove, ...covers }: CoverFieldProps): Re
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { borderRadius: RADII.card, overflow: 'hidden' },
+const useStyles = createThemedStyles((colors) => ({
+  placeholder: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.xl,
+    borderRadius: RADII.card,
+    backgroundColor: colors.accentSurface,
+  },
+  frame: { aspectRatio: 2.2, borderRadius: RADII.card, overflow: 'hidden' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-});
+}));

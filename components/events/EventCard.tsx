@@ -25,7 +25,7 @@ export function EventCard({ event }: { event: EventSummary }): ReactElement {
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
       style={styles.card}
     >
-      <EventCover cover={event.cover} aspectRatio={2.2} />
+      <EventCover event={event} style={styles.cover} />
       <View style={styles.body}>
         <DateTile localTime={nextStop.start} />
         <View style={styles.details}>
@@ -64,6 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     overflow: 'hidden',
   },
+  cover: { aspectRatio: 2.2 },
   body: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   details: { flex: 1 },
   hostRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.sm },

@@ -9,7 +9,7 @@ import { useCloseEventMutation } from '@/hooks/events/useEventMutations';
 import { copyLink } from '@/hooks/links/copyLink';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 
-export function EventMenu({ event }: { event: EventView }): ReactElement {
+export function EventMenu({ event, isOnMedia }: { event: EventView; isOnMedia: boolean }): ReactElement {
   const navigation = useNavigation();
   const menu = useDisclosure();
   const cancelMutation = useCloseEventMutation('cancelEvent');
@@ -48,8 +48,18 @@ export function EventMenu({ event }: { event: EventView }): ReactElement {
 
   return (
     <>
-      <IconButton icon="link-outline" label="Copy link" onPress={() => copyLink(getEventLink(event.id))} />
-      <IconButton icon="ellipsis-horizontal" label="Event options" onPress={menu.onOpen} />
+      <IconButton
+        icon="link-outline"
+        label="Copy link"
+        isOnMedia={isOnMedia}
+        onPress={() => copyLink(getEventLink(event.id))}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Event options"
+        isOnMedia={isOnMedia}
+        onPress={menu.onOpen}
+      />
       <ActionSheet {...menu} actions={event.hostDetails ? hostActions : [reportAction]} />
     </>
   );

@@ -1,10 +1,9 @@
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
 import type { ExportView } from '@/domain/exports/exportViews';
 import { useDownloadArchiveMutation } from '@/hooks/exports/useExport';
 import { formatByteCount, formatCount, formatNumber } from '@/lib/formatting/numbers';
@@ -17,31 +16,32 @@ export function ExportStatus({
   expiresAtMs,
 }: ExportView): ReactElement {
   const downloadMutation = useDownloadArchiveMutation();
-  if (status === 'failed')
+  if (status === 'failed') {
     return (
-      <Notice
+      <EmptyState
         icon="alert-circle-outline"
-        isError
-        message="Your export could not be finished. Please start a new one."
+        title="Your export could not be finished"
+        message="Please start a new one."
       />
     );
+  }
   if (status === 'running') {
     return (
-      <>
-        <Text
-          role="heading"
-          variant="heading"
-        >{`${formatNumber(exportedCount)} of ${formatCount(itemCount, 'item')} packed`}</Text>
+      <EmptyState
+        icon="archive-outline"
+        title={`${formatNumber(exportedCount)} of ${formatCount(itemCount, 'item')} packed`}
+        message="You can leave this screen. We’ll notify you when it’s ready."
+      >
         <ProgressBar label="Export" fraction={exportedCount / Math.max(itemCount, 1)} height={6} />
-        <Text color="textSecondary">You can leave this screen. We’ll notify you when it’s ready.</Text>
-      </>
+      </EmptyState>
     );
   }
   return (
-    <>
-      <Text role="heading" variant="heading">
-        Your export is ready
-      </Text>
+    <EmptyState
+      icon="checkmark-done-outline"
+      title="Your export is ready"
+      message={`Available until ${format(expiresAtMs, 'd MMMM')}. Originals can hold GPS data, so keep these files private.`}
+    >
       <OptionGroup>
         {archives.map(({ fileName, byteCount }) => (
           <OptionRow
@@ -54,10 +54,6 @@ export function ExportStatus({
           />
         ))}
       </OptionGroup>
-      <Text
-        variant="footnote"
-        color="textSecondary"
-      >{`Available until ${format(expiresAtMs, 'd MMMM')}. Originals can hold GPS data, so keep these files private.`}</Text>
-    </>
+    </EmptyState>
   );
 }

@@ -70,7 +70,7 @@ export function BroadcastSetup({ isStarting, error, goLive, controls }: Broadcas
           </View>
         )}
       </ScrollView>
-      <ScreenFooter>
+      <ScreenFooter hasDivider={false}>
         <Button label="Go live" icon="radio-outline" isLoading={isStarting} onPress={submitForm} />
       </ScreenFooter>
     </>

@@ -104,7 +104,7 @@ export function RecordingPanel({
           color="textSecondary"
         >{`${partNote}Unless you save it, the recording is deleted within 24 hours.`}</Text>
       </ScreenBody>
-      <ScreenFooter>
+      <ScreenFooter hasDivider={false}>
         {saveMutation.isError && (
           <ErrorNotice error={saveMutation.error} onRetry={() => saveMutation.mutate(audience)} />
         )}

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { OptionGroup, OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
+import { SPACING } from '@/lib/theme/metrics';
 
 export interface Confirmation {
   title: string;
@@ -39,7 +40,7 @@ function ConfirmationBody({
 }: Confirmation & { onConfirm: () => void; onCancel: () => void }): ReactElement {
   return (
     <>
-      <Text color="textSecondary" isCentered>
+      <Text color="textSecondary" isCentered style={styles.message}>
         {message}
       </Text>
       <Button label={confirmLabel} variant={confirmVariant} onPress={onConfirm} />
@@ -110,3 +111,5 @@ export function ActionSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginTop: -SPACING.sm, marginBottom: SPACING.sm } });

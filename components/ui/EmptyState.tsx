@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -7,27 +7,31 @@ import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { RADII, SPACING } from '@/lib/theme/metrics';
 
 const ICON_CIRCLE_SIZE = 104;
+const MAX_TEXT_WIDTH = 300;
 
 interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
   action?: ButtonProps;
+  /** Follows the message, at full width. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.container}>
       <View style={styles.iconCircle}>
         <Icon name={icon} size="xl" color="accentText" />
       </View>
-      <Text role="heading" variant="title" isCentered>
+      <Text role="heading" variant="title" isCentered style={styles.text}>
         {title}
       </Text>
-      <Text color="textSecondary" isCentered>
+      <Text color="textSecondary" isCentered style={styles.text}>
         {message}
       </Text>
+      {children && <View style={styles.content}>{children}</View>}
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
@@ -38,7 +42,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xxl,
     gap: SPACING.sm,
   },
   iconCircle: {
@@ -50,5 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.accentSurface,
   },
+  text: { width: '100%', maxWidth: MAX_TEXT_WIDTH },
+  content: { alignSelf: 'stretch', marginTop: SPACING.lg },
   action: { minWidth: 190, marginTop: SPACING.lg },
 }));

@@ -7,15 +7,22 @@ import { SPACING } from '@/lib/theme/metrics';
 interface ScreenProps {
   /** The tab bar covers the bottom inset of a tab's screen. */
   isTab?: boolean;
+  /** Leaves the top inset to the content. */
+  isUnderStatusBar?: boolean;
   children: ReactNode;
 }
 
 /** The frame of a screen. It keeps its content inside the safe area and above the keyboard. */
-export function Screen({ isTab, children }: ScreenProps): ReactElement {
+export function Screen({ isTab, isUnderStatusBar, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: isUnderStatusBar ? 0 : insets.top, paddingBottom: isTab ? 0 : insets.bottom },
+      ]}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         {children}
       </KeyboardAvoidingView>
@@ -39,12 +46,20 @@ export function ScreenBody({ children }: { children: ReactNode }): ReactElement 
 }
 
 /** Holds the screen's main action below its body. */
-export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useStyles().footer}>{children}</View>;
+export function ScreenFooter({
+  hasDivider = true,
+  children,
+}: {
+  hasDivider?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.footer, hasDivider && styles.dividedFooter]}>{children}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.lg },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },
+  dividedFooter: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

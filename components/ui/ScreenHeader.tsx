@@ -11,19 +11,26 @@ interface ScreenHeaderProps {
   /** `close` is for a screen that slides up. */
   dismissal?: 'back' | 'close';
   actions?: ReactNode;
+  isOnMedia?: boolean;
 }
 
 /** The header of a pushed screen, with a centred title. */
-export function ScreenHeader({ title, dismissal = 'back', actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  dismissal = 'back',
+  actions,
+  isOnMedia,
+}: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const sideStyle = [styles.side, actions === undefined && styles.narrowSide];
   return (
-    <View style={[styles.bar, title !== undefined && styles.dividedBar]}>
+    <View style={[styles.bar, title !== undefined && styles.dividedBar, isOnMedia && styles.insetBar]}>
       <View style={sideStyle}>
         <IconButton
           icon={dismissal === 'back' ? 'chevron-back' : 'close'}
           label={dismissal === 'back' ? 'Back' : 'Close'}
+          isOnMedia={isOnMedia}
           onPress={navigation.goBack}
         />
       </View>
@@ -59,6 +66,7 @@ export function TopBar({
 const useStyles = createThemedStyles((colors) => ({
   bar: { minHeight: SIZES.header, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
   dividedBar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  insetBar: { paddingHorizontal: SPACING.md },
   side: { flexGrow: 1, flexBasis: 2 * SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' },
   narrowSide: { flexBasis: SIZES.touchTarget },
   actions: { justifyContent: 'flex-end' },

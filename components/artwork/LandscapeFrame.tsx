@@ -1,6 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import type { Landscape } from '@/lib/auth/welcomeLandscapes';
+import type { Landscape } from '@/lib/artwork/landscapes';
 
 export function LandscapeFrame({ landscape }: { landscape: Landscape }): ReactElement {
   const id = useId().replace(/\W/g, '');

@@ -117,3 +117,11 @@ export const WELCOME_ROWS: { height: number; frames: { width: number; landscape:
     ],
   },
 ];
+
+const COVER_LANDSCAPES = [dunes, peaks, lake, canyon, terraces, city];
+
+/** Returns the same landscape for the same `id`. */
+export function selectCoverLandscape(id: string): Landscape {
+  const checksum = Array.from(id).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return COVER_LANDSCAPES[checksum % COVER_LANDSCAPES.length] ?? dunes;
+}
