@@ -14,8 +14,10 @@ jest.setTimeout(300_000);
 
 async function runAllTasks(model) {
   await backend.runDueTasks();
-  for (const media of model.media)
-    media.fileKey ??= (await readMediaDocument(media.id)).output.renditions.display.key;
+  for (const media of model.media.filter(({ fileKey }) => !fileKey)) {
+    const { output, journalDate } = await readMediaDocument(media.id);
+    Object.assign(media, { fileKey: output.renditions.display.key, journalDate });
+  }
 }
 
 /** Queues deliver in any order, so one pending task runs ahead of the others. */

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes } from 'date-fns';
 import {
   backend,
   createAccountPair,
@@ -30,12 +29,13 @@ const REQUESTS = {
   search: (member) => member.api.search.findAccounts({ text: 'nobody' }),
 };
 
+/** The end of an hourly and of a daily window. */
+const WINDOW_END_MS = Date.parse('2030-01-02T00:00Z');
+
+beforeEach(() => backend.setTime(new Date('2030-01-01T23:40Z')));
+
 function setCount(member, name, count) {
-  const now = new Date();
-  backend.setTime(now);
-  return firestore
-    .doc(`accounts/${member.id}/rateLimits/${name}`)
-    .set({ count, expiresAt: addMinutes(now, 20) });
+  return firestore.doc(`accounts/${member.id}/rateLimits/${name}_${WINDOW_END_MS}`).set({ count });
 }
 
 test.each(Object.keys(REQUESTS))(
@@ -56,9 +56,18 @@ test('allows requests again when the window has ended', async () => {
   const member = await createMember();
   await setCount(member, 'search', 2000);
 
-  backend.setTime(addMinutes(new Date(), 21));
+  backend.setTime(new Date(WINDOW_END_MS));
 
   expect((await REQUESTS.search(member)).items).toEqual([]);
+});
+
+test('simultaneous requests do not pass the limit together', async () => {
+  const member = await createMember();
+  await setCount(member, 'search', 1997);
+
+  const results = await Promise.allSettled(Array.from({ length: 10 }, () => REQUESTS.search(member)));
+
+  expect(results.filter(({ status }) => status === 'fulfilled').length).toBeLessThanOrEqual(3);
 });
 
 test('an existing conversation opens at the limit', async () => {

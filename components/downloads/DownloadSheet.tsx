@@ -12,15 +12,16 @@ import { formatCount, formatNumber } from '@/lib/formatting/numbers';
 import type { DownloadProgress } from '@/stores/downloads/saveDownloads';
 
 function getTitle({ status, progress }: Download): string {
-  if (status === 'saving' || status === 'stopping') return 'Saving to your library';
+  const destination = progress?.hasAudio ? 'your phone' : 'your library';
+  if (status === 'saving' || status === 'stopping') return `Saving to ${destination}`;
   if (progress?.totalCount === 0) return 'Nothing to save';
   if (!progress?.savedIds.length) return 'Not saved';
-  return progress.savedIds.length === progress.totalCount ? 'Saved to your library' : 'Partly saved';
+  return progress.savedIds.length === progress.totalCount ? `Saved to ${destination}` : 'Partly saved';
 }
 
 function describeProgress(progress: DownloadProgress | null): string {
-  if (!progress) return 'Photos and videos are saved one at a time.';
-  if (progress.totalCount === 0) return 'Your library takes photos and videos, but no recordings.';
+  if (!progress) return 'Items are saved one at a time.';
+  if (progress.totalCount === 0) return 'This album is empty.';
   return `${formatNumber(progress.savedIds.length)} of ${formatNumber(progress.totalCount)} saved`;
 }
 
@@ -73,6 +74,9 @@ export function DownloadSheet({
         fraction={progress?.totalCount ? progress.savedIds.length / progress.totalCount : 0}
         height={6}
       />
+      {progress?.hasAudio && (
+        <Notice icon="folder-outline" message="Audio goes to a folder that you choose." />
+      )}
       {progress && <SkippedNotices {...progress} />}
       {status === 'refused' && <PermissionNotice message="Dayroll may not add to your library." />}
       {error && <ErrorNotice error={error} />}

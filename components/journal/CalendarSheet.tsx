@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import type { JournalCriteria } from '@/domain/journal/journalCriteria';
 import type { PreviewViewer } from '@/domain/visibility/previewViewer';
 import { useJournalDatesQuery } from '@/hooks/journal/useJournalDatesQuery';
 import { useTodayDate } from '@/hooks/journal/useTodayDate';
@@ -27,21 +28,23 @@ const MONTHS_PER_YEAR = 12;
 interface CalendarProps {
   ownerId: string;
   viewAs?: PreviewViewer;
-  startDate?: string;
+  criteria: JournalCriteria;
   /** Undefined returns to today. */
   onSelect: (startDate: string | undefined) => void;
 }
 
-function describeMonth(dates: string[] | undefined, isOffline: boolean): string {
+function describeMonth(dates: string[] | undefined, isOffline: boolean, isFiltered: boolean): string {
   if (!dates) return isOffline ? 'You’re offline' : 'Loading…';
-  return dates.length === 0 ? 'No posts' : `${formatCount(dates.length, 'day')} with posts`;
+  const noun = isFiltered ? 'matching posts' : 'posts';
+  return dates.length === 0 ? `No ${noun}` : `${formatCount(dates.length, 'day')} with ${noun}`;
 }
 
-function Calendar({ ownerId, viewAs, startDate, onSelect }: CalendarProps): ReactElement {
+function Calendar({ ownerId, viewAs, criteria, onSelect }: CalendarProps): ReactElement {
+  const { startDate, kind, keyword } = criteria;
   const todayDate = useTodayDate();
   const isOffline = useIsOffline();
   const [month, setMonth] = useState(getMonthOfDate(startDate ?? todayDate));
-  const datesQuery = useJournalDatesQuery({ ownerId, viewAs, month });
+  const datesQuery = useJournalDatesQuery({ ownerId, viewAs, month, kind, keyword });
   const latestMonth = getLatestMonth(todayDate);
   const isLatestMonth = month >= latestMonth;
 
@@ -66,7 +69,7 @@ function Calendar({ ownerId, viewAs, startDate, onSelect }: CalendarProps): Reac
           </Text>
           {!datesQuery.isError && (
             <Text variant="caption" color="textSecondary" isCentered>
-              {describeMonth(datesQuery.data, isOffline)}
+              {describeMonth(datesQuery.data, isOffline, Boolean(kind || keyword))}
             </Text>
           )}
         </View>

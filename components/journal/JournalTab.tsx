@@ -41,7 +41,7 @@ export function JournalTab(props: ProfileTabProps): ReactElement {
         {...calendarSheet}
         ownerId={props.owner.id}
         viewAs={props.viewAs}
-        startDate={criteria.startDate}
+        criteria={criteria}
         onSelect={(startDate) => updateCriteria({ startDate })}
       />
       <JournalFilterSheet {...filterSheet} criteria={criteria} onApply={updateCriteria} />

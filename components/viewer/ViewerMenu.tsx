@@ -28,25 +28,23 @@ export function ViewerMenu({ media }: { media: MediaView }): ReactElement {
   ];
   if (!ownerDetails && media.isDownloadable) {
     actions.push({
-      label: 'Save to library',
+      label: media.kind === 'audio' ? 'Save to a folder' : 'Save to library',
       icon: 'download-outline',
       onPress: () => download.startDownload({ items: [media] }),
     });
   }
   if (ownerDetails && media.purpose === 'post') {
-    const saveAction: SheetAction = {
-      label: 'Save original',
-      icon: 'download-outline',
-      onPress: () => saveMutation.mutate({ mediaId, ...ownerDetails }),
-    };
     actions.push(
       {
         label: 'Edit details',
         icon: 'pencil-outline',
         onPress: () => navigation.navigate('EditMedia', { items: [media] }),
       },
-      // The photo library takes no audio.
-      ...(media.kind === 'audio' ? [] : [saveAction]),
+      {
+        label: 'Save original',
+        icon: 'download-outline',
+        onPress: () => saveMutation.mutate({ mediaId, kind: media.kind, ...ownerDetails }),
+      },
       ...renditionActions,
       {
         label: 'Delete',

@@ -4,9 +4,13 @@ import { mediaKindSchema } from '@/domain/media/mediaSchemas';
 import { splitSearchWords } from '@/domain/search/searchTokens';
 import { createTextSchema, foldText } from '@/domain/text';
 
-export const journalCriteriaSchema = z.object({
+export const journalFilterSchema = z.object({
   kind: mediaKindSchema.optional(),
   keyword: createTextSchema('A keyword', MAX_KEYWORD_LENGTH).optional(),
+});
+export type JournalFilter = z.infer<typeof journalFilterSchema>;
+
+export const journalCriteriaSchema = journalFilterSchema.extend({
   /** The list starts at this journal date and continues with earlier ones. */
   startDate: z.iso.date().optional(),
 });

@@ -66,7 +66,7 @@ export interface MediaView {
   keywords: string[];
   locationName: string;
   privacy: PrivacyLevel;
-  /** A photo or video in an album that has downloads on. */
+  /** An item in an album that has downloads on. */
   isDownloadable: boolean;
   journalDate: string;
   uploadedAtMs: number;

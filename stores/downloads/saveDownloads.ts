@@ -3,7 +3,7 @@ import type { PreviewViewer } from '@/domain/visibility/previewViewer';
 import { sleep } from '@/lib/async/sleep';
 import { isUnavailableError } from '@/services/api/apiErrors';
 import type { ApiClient } from '@/services/api/createApiClient';
-import type { MediaSaver } from '@/services/interfaces/MediaSaver';
+import type { ChosenDirectory, MediaSaver } from '@/services/interfaces/MediaSaver';
 
 const POLL_INTERVAL_MS = 700;
 
@@ -13,6 +13,7 @@ export type DownloadSource =
 
 export interface DownloadProgress {
   totalCount: number;
+  hasAudio: boolean;
   savedIds: string[];
   failedCount: number;
   unavailableCount: number;
@@ -48,12 +49,17 @@ async function listItems({ api, source }: DownloadJob): Promise<MediaView[]> {
 async function saveItem(
   { api, mediaSaver, signal }: DownloadJob,
   mediaId: string,
+  directory: ChosenDirectory | null,
 ): Promise<'saved' | 'failed' | 'unavailable' | 'stopped' | 'refused'> {
   try {
     for (let pollIndex = 0; !signal.aborted; pollIndex += 1) {
       const download = await api.downloads.prepareDownload.mutate({ mediaId, shouldRetry: pollIndex === 0 });
       if (download.status === 'failed') return 'failed';
-      if (download.status === 'ready') return await mediaSaver.saveToLibrary(download.url, download.fileName);
+      if (download.status === 'ready') {
+        if (!directory) return await mediaSaver.saveToLibrary(download.url, download.fileName);
+        await directory.saveFile(download.url, download.fileName);
+        return 'saved';
+      }
       await sleep(POLL_INTERVAL_MS, signal);
     }
     return 'stopped';
@@ -63,21 +69,29 @@ async function saveItem(
   }
 }
 
-/** Saves items to the photo library one at a time. An item that the server cannot provide is counted and skipped. */
+/**
+ * Saves items one at a time: photos and videos to the photo library, and then audio to a directory of the
+ * member's choice. An item that the server cannot provide is counted and skipped.
+ */
 export async function saveDownloads(job: DownloadJob): Promise<DownloadResult> {
-  // The photo library takes no audio.
-  const pendingItems = (await listItems(job)).filter(
-    ({ id, kind }) => kind !== 'audio' && !job.savedIds.includes(id),
-  );
+  const pendingItems = (await listItems(job))
+    .filter(({ id }) => !job.savedIds.includes(id))
+    .sort((first, second) => Number(first.kind === 'audio') - Number(second.kind === 'audio'));
   let progress: DownloadProgress = {
     totalCount: job.savedIds.length + pendingItems.length,
+    hasAudio: pendingItems.some(({ kind }) => kind === 'audio'),
     savedIds: job.savedIds,
     failedCount: 0,
     unavailableCount: 0,
   };
   job.onProgress(progress);
-  for (const { id } of pendingItems) {
-    const outcome = await saveItem(job, id);
+  let directory: ChosenDirectory | null = null;
+  for (const { id, kind } of pendingItems) {
+    if (kind === 'audio' && !job.signal.aborted) {
+      directory ??= await job.mediaSaver.chooseDirectory();
+      if (!directory) return 'stopped';
+    }
+    const outcome = await saveItem(job, id, directory);
     if (outcome === 'stopped' || outcome === 'refused') return outcome;
     if (outcome === 'saved') progress = { ...progress, savedIds: [...progress.savedIds, id] };
     else if (outcome === 'failed') progress = { ...progress, failedCount: progress.failedCount + 1 };

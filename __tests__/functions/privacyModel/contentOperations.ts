@@ -25,8 +25,16 @@ function pickReadyMedia({ model, random }, isDeleted = false) {
 async function createAlbum(context) {
   const owner = context.random.pickItem(context.model.authors);
   const audience = pickAudience(context, owner);
-  const { albumId } = await owner.api.albums.createAlbum({ title: 'Album', audience });
-  context.model.albums.push({ id: albumId, owner, audience, cover: null, isDeleted: false });
+  const isDownloadEnabled = context.model.albums.length % 2 === 0;
+  const { albumId } = await owner.api.albums.createAlbum({ title: 'Album', audience, isDownloadEnabled });
+  context.model.albums.push({
+    id: albumId,
+    owner,
+    audience,
+    isDownloadEnabled,
+    cover: null,
+    isDeleted: false,
+  });
   return [owner.handle, albumId, audience];
 }
 

@@ -14,9 +14,9 @@ export function createModel(members) {
     membersRequiringApproval: new Set(),
     /** { id, owner, members: Set } */
     circles: [],
-    /** { id, owner, audience, cover, isDeleted } */
+    /** { id, owner, audience, isDownloadEnabled, cover, isDeleted } */
     albums: [],
-    /** { id, postId, owner, album, audience, fileKey, isDeleted }, newest first. `fileKey` is set once ready. */
+    /** { id, postId, owner, album, audience, fileKey, journalDate, isDeleted }, newest first. The key and date are set once ready. */
     media: [],
     /** Unique to this model, since search covers the whole project. An item has at most one, as `keyword`. */
     keywords: ['red', 'blue'].map((word) => word + members[0].id.toLowerCase().slice(0, 10)),

@@ -5,6 +5,9 @@ import { SOCIAL_OBSERVATIONS } from './socialObservations';
 
 const listIds = (items) => items.map(({ id }) => id);
 const listReadyMedia = (model) => model.media.filter(({ fileKey }) => fileKey);
+const listMonths = (model) => [
+  ...new Set(listReadyMedia(model).map(({ journalDate }) => journalDate.slice(0, 7))),
+];
 const listVisibleAlbums = (model, viewer) =>
   model.albums.filter((album) => canSeeAlbum(model, viewer, album));
 const listAlbumMedia = (model, viewer, album) =>
@@ -94,6 +97,27 @@ const signedUrls = {
   listExpected: journals.listExpected,
 };
 
+const downloads = {
+  read: (model, viewer) =>
+    collectFacts(listReadyMedia(model), async ({ id }) =>
+      (await readIfFound(viewer.api.downloads.prepareDownload({ mediaId: id }))) ? id : [],
+    ),
+  listExpected: (model, viewer) =>
+    listIds(
+      listVisibleMedia(model, viewer).filter(({ album }) => album?.isDownloadEnabled && !album.isDeleted),
+    ),
+};
+
+const calendars = {
+  read: (model, viewer) =>
+    collectFacts(model.authors, ({ id: ownerId }) =>
+      collectFacts(listMonths(model), async (month) =>
+        (await readIfFound(viewer.api.media.listJournalDates({ ownerId, month })))?.length ? ownerId : [],
+      ),
+    ),
+  listExpected: (model, viewer) => listVisibleMedia(model, viewer).map(({ owner }) => owner.id),
+};
+
 /**
  * `read(model, viewer)` returns what the API shows a viewer, as a list of strings. `listExpected(model, viewer,
  * isSettled)` returns all that the viewer may be shown, which is exactly what is shown once no task is pending,
@@ -107,6 +131,8 @@ export const OBSERVATIONS = {
   albumPages,
   singleItems,
   signedUrls,
+  downloads,
+  calendars,
   ...SOCIAL_OBSERVATIONS,
   ...EVENT_OBSERVATIONS,
 };

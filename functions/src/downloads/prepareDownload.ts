@@ -11,15 +11,15 @@ import { createMediaView } from '@/functions/src/media/mediaViews';
 import { signFile } from '@/functions/src/media/signFile';
 
 /** A request that is still `preparing` after this time has lost its task, and is enqueued again. */
-const PREPARATION_TIMEOUT_MS = 10 * 60 * 1000;
+const PHOTO_TIMEOUT_MS = 10 * 60 * 1000;
+const VIDEO_TIMEOUT_MS = 60 * 60 * 1000;
 
-/** A video's display rendition is its download if it has the watermark or the full resolution. */
+/** The display rendition is the download of audio, and of a video that it has at full resolution. */
 function getDownload(output: MediaOutput): StoredDownload | undefined {
   const { key, width, height } = output.renditions.display;
+  if (output.kind === 'audio') return { status: 'ready', key, extension: 'm4a' };
   const isFullSize = width === output.width && height === output.height;
-  return output.kind === 'video' && (isFullSize || output.watermarkText !== null)
-    ? { status: 'ready', key, extension: 'mp4' }
-    : output.download;
+  return output.kind === 'video' && isFullSize ? { status: 'ready', key, extension: 'mp4' } : output.download;
 }
 
 /** Checks access and the album's option, then signs the item's download or enqueues its rendering. */
@@ -41,9 +41,11 @@ export async function prepareDownload(
   if (download?.status === 'failed' && !shouldRetry) return { status: 'failed' };
 
   const nowMs = services.getCurrentTime().getTime();
-  if (download?.status !== 'preparing' || nowMs - download.requestedAtMs > PREPARATION_TIMEOUT_MS) {
+  const isVideo = media.output.kind === 'video';
+  const timeoutMs = isVideo ? VIDEO_TIMEOUT_MS : PHOTO_TIMEOUT_MS;
+  if (download?.status !== 'preparing' || nowMs - download.requestedAtMs > timeoutMs) {
     await writeDownload(services, mediaId, media.output, { status: 'preparing', requestedAtMs: nowMs });
-    const type = media.output.kind === 'video' ? 'renderVideoDownload' : 'renderPhotoDownload';
+    const type = isVideo ? 'renderVideoDownload' : 'renderPhotoDownload';
     await services.taskScheduler.enqueueTask({ type, mediaId });
   }
   return { status: 'preparing' };

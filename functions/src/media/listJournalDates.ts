@@ -1,11 +1,12 @@
+import { listMedia } from './listMedia';
 import { getPosts } from './mediaDocuments';
+import type { JournalFilter } from '@/domain/journal/journalCriteria';
 import type { AccessReader } from '@/functions/src/access/AccessReader';
-import { readVisibleGroups } from '@/functions/src/access/accessGroups';
 
-/** Returns the dates in `month` (yyyy-MM), ascending, that have an item whose audience admits the viewer. */
+/** Returns the dates in `month` (yyyy-MM), ascending, on which the journal has a matching item for the viewer. */
 export async function listJournalDates(
   reader: AccessReader,
-  { ownerId, month }: { ownerId: string; month: string },
+  { ownerId, month, kind, keyword }: JournalFilter & { ownerId: string; month: string },
 ): Promise<string[]> {
   await reader.requireOwnerAccess(ownerId);
   const { docs } = await getPosts(reader.services.firestore)
@@ -13,12 +14,13 @@ export async function listJournalDates(
     .where('journalDate', '>=', `${month}-01`)
     .where('journalDate', '<=', `${month}-31`)
     .orderBy('journalDate')
+    .select('journalDate')
     .get();
-  const dates = await Promise.all(
-    docs.map(async (snapshot) => {
-      const { journalDate, accessGroups } = snapshot.data();
-      return (await readVisibleGroups(reader, ownerId, accessGroups)).mediaCount > 0 ? [journalDate] : [];
-    }),
+  const postDates = [...new Set(docs.map((snapshot) => snapshot.get('journalDate') as string))];
+  const pages = await Promise.all(
+    postDates.map((date) =>
+      listMedia(reader, { ownerId, kind, keyword, startDate: date, endDate: date, pageSize: 1 }),
+    ),
   );
-  return [...new Set(dates.flat())];
+  return pages.flatMap(({ items }) => items.map(({ journalDate }) => journalDate));
 }

@@ -15,6 +15,8 @@ interface MediaListOptions extends JournalCriteria {
   ownerId: string;
   postId?: string;
   albumId?: string;
+  /** The earliest journal date to list. */
+  endDate?: string;
   cursor?: string | null;
   pageSize?: number;
 }
@@ -35,6 +37,7 @@ export async function listMedia(
     kind,
     keyword = '',
     startDate,
+    endDate,
     cursor,
     pageSize = MEDIA_PAGE_SIZE,
   }: MediaListOptions,
@@ -57,6 +60,8 @@ export async function listMedia(
     if (viewer.id !== ownerId)
       query = query.where('audienceKeys', 'array-contains-any', getViewerKeys(viewer));
   }
+
+  if (endDate) query = query.where('sortKey', '>=', endDate);
 
   return readPage({
     query: query.orderBy('sortKey', 'desc'),

@@ -6,7 +6,11 @@ import { createMediaView } from './mediaViews';
 import { readMediaWithOwner } from './readMediaWithOwner';
 import { signFile } from './signFile';
 import { idSchema } from '@/domain/identifiers';
-import { journalCriteriaSchema, journalMonthSchema } from '@/domain/journal/journalCriteria';
+import {
+  journalCriteriaSchema,
+  journalFilterSchema,
+  journalMonthSchema,
+} from '@/domain/journal/journalCriteria';
 import { getMediaIdFromKey, STORAGE_KEY_PATTERN } from '@/domain/media/storageKeys';
 import { cursorSchema } from '@/domain/pagination';
 import { previewViewerSchema } from '@/domain/visibility/previewViewer';
@@ -32,7 +36,13 @@ export const mediaRouter = createRouter({
     .query(async ({ ctx, input }) => listMedia(await createProfileReader(ctx, input.viewAs), input)),
 
   listJournalDates: memberProcedure
-    .input(z.object({ ownerId: idSchema, month: journalMonthSchema, viewAs: previewViewerSchema.optional() }))
+    .input(
+      journalFilterSchema.extend({
+        ownerId: idSchema,
+        month: journalMonthSchema,
+        viewAs: previewViewerSchema.optional(),
+      }),
+    )
     .query(async ({ ctx, input }) => listJournalDates(await createProfileReader(ctx, input.viewAs), input)),
 
   getMedia: memberProcedure.input(mediaInputSchema).query(async ({ ctx, input }) => {

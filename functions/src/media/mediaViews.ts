@@ -67,10 +67,7 @@ export async function createMediaView(
     keywords: media.keywords,
     locationName: isOwner || media.isLocationShown ? media.locationName : '',
     privacy: getStricterAudience(media.audience, await reader.readAlbumAudience(media)).privacy,
-    isDownloadable:
-      media.isListed &&
-      media.kind !== 'audio' &&
-      Boolean((await readAlbum(reader, media))?.isDownloadEnabled),
+    isDownloadable: media.isListed && Boolean((await readAlbum(reader, media))?.isDownloadEnabled),
     journalDate: media.journalDate,
     uploadedAtMs: media.uploadedAt.toMillis(),
     ownerDetails: isOwner

@@ -1,35 +1,33 @@
 import { createHash } from 'node:crypto';
 import { formatDistanceStrict } from 'date-fns';
-import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { RATE_LIMITS, type RateLimitName } from '@/domain/rateLimits';
 import { ApiError } from '@/functions/src/api/errors';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 /**
- * A window starts with its first request. A TTL policy on `expiresAt` deletes the counter afterwards.
- * A transaction would stall simultaneous requests for seconds on its lock. Without one, they can pass the limit together.
+ * Each window has a counter of its own, which a TTL policy on `expiresAt` deletes afterwards. A transaction would
+ * stall simultaneous requests on its lock. Reading after the increment needs none, and lets no extra request pass.
  */
 async function incrementCounter(
   services: ServerServices,
-  counterRef: DocumentReference,
+  counterPathPrefix: string,
   name: RateLimitName,
 ): Promise<void> {
   const { maxCount, windowMs, activity } = RATE_LIMITS[name];
   const now = services.getCurrentTime();
-  const counter = (await counterRef.get()).data() as { count: number; expiresAt: Timestamp } | undefined;
-  if (!counter || counter.expiresAt.toDate() <= now) {
-    await counterRef.set({ count: 1, expiresAt: Timestamp.fromMillis(now.getTime() + windowMs) });
-    return;
-  }
-  const { count, expiresAt } = counter;
-  if (count >= maxCount) {
-    throw new ApiError({
-      code: 'TOO_MANY_REQUESTS',
-      message: `rate limit "${name}" has reached maxCount ${maxCount}`,
-      userMessage: `That’s too many ${activity} for now. Try again in ${formatDistanceStrict(expiresAt.toDate(), now, { roundingMethod: 'ceil' })}.`,
-    });
-  }
-  await counterRef.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });
+  const windowEndMs = (Math.floor(now.getTime() / windowMs) + 1) * windowMs;
+  const counterRef = services.firestore.doc(`${counterPathPrefix}_${windowEndMs}`);
+  await counterRef.set(
+    { count: FieldValue.increment(1), expiresAt: Timestamp.fromMillis(windowEndMs) },
+    { merge: true },
+  );
+  if (((await counterRef.get()).get('count') as number) <= maxCount) return;
+  throw new ApiError({
+    code: 'TOO_MANY_REQUESTS',
+    message: `rate limit "${name}" has reached maxCount ${maxCount}`,
+    userMessage: `That’s too many ${activity} for now. Try again in ${formatDistanceStrict(windowEndMs, now, { roundingMethod: 'ceil' })}.`,
+  });
 }
 
 /** Counts one request of an account, and throws once the limit is reached. */
@@ -38,13 +36,13 @@ export function countRequest(
   accountId: string,
   name: Exclude<RateLimitName, 'signUp'>,
 ): Promise<void> {
-  return incrementCounter(services, services.firestore.doc(`accounts/${accountId}/rateLimits/${name}`), name);
+  return incrementCounter(services, `accounts/${accountId}/rateLimits/${name}`, name);
 }
 
 export function countSignUp(services: ServerServices, clientAddress: string): Promise<void> {
   return incrementCounter(
     services,
-    services.firestore.doc(`rateLimits/${createHash('sha256').update(clientAddress).digest('hex')}`),
+    `rateLimits/${createHash('sha256').update(clientAddress).digest('hex')}`,
     'signUp',
   );
 }

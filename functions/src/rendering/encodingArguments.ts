@@ -8,8 +8,10 @@ const MAX_FRAME_RATE = 60;
 /** Tone mapping is the slowest filter. At this rate the longest allowed file fits ENCODE_TIMEOUT_SEC. */
 const MAX_HDR_FRAME_RATE = 30;
 
-const H264_ARGUMENTS =
-  '-c:v libx264 -preset veryfast -crf 22 -maxrate 10M -bufsize 20M -pix_fmt yuv420p'.split(' ');
+/** In Mbit/s, up to 1080p. A larger picture gets proportionally more. */
+const BASE_MAX_BITRATE = 10;
+
+const H264_ARGUMENTS = '-c:v libx264 -preset veryfast -crf 22 -pix_fmt yuv420p'.split(' ');
 const BT709_ARGUMENTS = '-colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv'.split(
   ' ',
 );
@@ -23,11 +25,30 @@ function getScaleFactor({ width, height }: VideoStream): number {
   return Math.min(1, MAX_LONG_EDGE / Math.max(width, height), MAX_SHORT_EDGE / Math.min(width, height));
 }
 
+export interface EncodingTarget {
+  width: number;
+  height: number;
+  maxFrameRate: number;
+  /** Frames from this time on are dropped. */
+  endSec: number;
+}
+
 /** H.264 with 4:2:0 chroma needs even dimensions. */
-export function getTranscodedSize(video: VideoStream): { width: number; height: number } {
-  const scaleEdge = (edge: number): number =>
-    Math.max(2, 2 * Math.floor(Math.round(edge * getScaleFactor(video)) / 2));
+function getEvenSize(video: VideoStream, scaleFactor: number): { width: number; height: number } {
+  const scaleEdge = (edge: number): number => Math.max(2, 2 * Math.floor(Math.round(edge * scaleFactor) / 2));
   return { width: scaleEdge(video.width), height: scaleEdge(video.height) };
+}
+
+export function getDisplayTarget(video: VideoStream): EncodingTarget {
+  return {
+    ...getEvenSize(video, getScaleFactor(video)),
+    maxFrameRate: video.hdrTransfer ? MAX_HDR_FRAME_RATE : MAX_FRAME_RATE,
+    endSec: MAX_OUTPUT_SEC,
+  };
+}
+
+export function getFullSizeTarget(video: VideoStream, endSec: number): EncodingTarget {
+  return { ...getEvenSize(video, 1), maxFrameRate: MAX_FRAME_RATE, endSec };
 }
 
 export function canCopyVideo(video: VideoStream): boolean {
@@ -40,9 +61,10 @@ export function canCopyVideo(video: VideoStream): boolean {
 }
 
 /** Drops frames and pixels first, so the costly filters see as few as possible. */
-function getVideoFilters(video: VideoStream): string[] {
-  const { width, height } = getTranscodedSize(video);
-  const maxFrameRate = video.hdrTransfer ? MAX_HDR_FRAME_RATE : MAX_FRAME_RATE;
+function getVideoFilters(
+  video: VideoStream,
+  { width, height, maxFrameRate, endSec }: EncodingTarget,
+): string[] {
   const colorFilters = video.hdrTransfer
     ? [
         `scale=${width}:${height}:flags=bilinear`,
@@ -55,6 +77,7 @@ function getVideoFilters(video: VideoStream): string[] {
     : [`scale=${width}:${height}:out_color_matrix=bt709:out_range=tv`];
   return [
     ...(video.frameRate > maxFrameRate + 1 ? [`fps=${maxFrameRate}`] : []),
+    `trim=end=${endSec}`,
     ...colorFilters,
     'format=yuv420p',
     'setsar=1',
@@ -62,14 +85,20 @@ function getVideoFilters(video: VideoStream): string[] {
 }
 
 /** The watermark's image is ffmpeg's second input. */
-export function getVideoArguments(video: VideoStream, watermark: Watermark | null): string[] {
-  if (!watermark && canCopyVideo(video)) return ['-map', `0:${video.index}`, '-c:v', 'copy'];
+export function getEncodingArguments(
+  video: VideoStream,
+  target: EncodingTarget,
+  watermark: Watermark | null,
+): string[] {
+  const pixelRatio = (target.width * target.height) / (MAX_LONG_EDGE * MAX_SHORT_EDGE);
+  const maxBitrate = Math.round(BASE_MAX_BITRATE * Math.max(1, pixelRatio));
   const overlay = watermark ? `[frames];[frames][1:v]overlay=${watermark.left}:${watermark.top}` : '';
   return [
-    ...['-filter_complex', `[0:${video.index}]${getVideoFilters(video).join(',')}${overlay}[video]`],
+    ...['-filter_complex', `[0:${video.index}]${getVideoFilters(video, target).join(',')}${overlay}[video]`],
     // Phones record at a variable frame rate, which the default would fill with duplicate frames.
     ...['-map', '[video]', '-vsync', 'vfr'],
     ...H264_ARGUMENTS,
+    ...['-maxrate', `${maxBitrate}M`, '-bufsize', `${2 * maxBitrate}M`],
     ...BT709_ARGUMENTS,
   ];
 }

@@ -1,13 +1,8 @@
-import { stat, writeFile } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MediaRejectedError } from './MediaRejectedError';
-import { createWatermark } from './createWatermark';
-import {
-  getAudioArguments,
-  getTranscodedSize,
-  getVideoArguments,
-  MP4_OUTPUT_ARGUMENTS,
-} from './encodingArguments';
+import { getAudioArguments, canCopyVideo, getDisplayTarget, MP4_OUTPUT_ARGUMENTS } from './encodingArguments';
+import { prepareVideoArguments } from './prepareVideoArguments';
 import { probeRecording, type VideoStream } from './probeRecording';
 import { renderPhoto, type RenderedImage } from './renderPhoto';
 import { ENCODE_TIMEOUT_SEC, getInputArguments, runFfmpeg } from './runFfmpeg';
@@ -38,20 +33,10 @@ interface RecordingOptions {
   watermarkText?: string | null;
 }
 
-async function prepareVideoArguments(
-  video: VideoStream,
-  { outputDirectory, watermarkText }: RecordingOptions,
-): Promise<string[]> {
-  if (!watermarkText) return getVideoArguments(video, null);
-  const watermark = await createWatermark(watermarkText, getTranscodedSize(video));
-  const watermarkPath = path.join(outputDirectory, 'watermark.png');
-  await writeFile(watermarkPath, watermark.image);
-  return [
-    '-f',
-    'png_pipe',
-    ...getInputArguments(watermarkPath, 'png_pipe'),
-    ...getVideoArguments(video, watermark),
-  ];
+async function prepareDisplayArguments(video: VideoStream, options: RecordingOptions): Promise<string[]> {
+  return !options.watermarkText && canCopyVideo(video)
+    ? ['-map', `0:${video.index}`, '-c:v', 'copy']
+    : prepareVideoArguments(video, getDisplayTarget(video), options);
 }
 
 /** The poster comes from the display file, so it has the same colours and watermark. */
@@ -78,7 +63,7 @@ export async function renderRecording(
   const displayPath = path.join(options.outputDirectory, video ? 'display.mp4' : 'display.m4a');
   const args = [
     ...['-nostdin', '-y', ...getInputArguments(inputPath)],
-    ...(video ? await prepareVideoArguments(video, options) : []),
+    ...(video ? await prepareDisplayArguments(video, options) : []),
     ...(input.audio ? getAudioArguments(input.audio) : []),
     ...MP4_OUTPUT_ARGUMENTS,
     `file:${displayPath}`,

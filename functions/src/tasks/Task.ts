@@ -8,6 +8,7 @@ import type { ExportTask } from '@/functions/src/exports/exportTasks';
 import type { LiveTask } from '@/functions/src/live/liveTasks';
 import type { MediaTask } from '@/functions/src/media/mediaTasks';
 import type { NotificationTask } from '@/functions/src/notifications/notificationTasks';
+import type { ModerationTask } from '@/functions/src/reports/moderationTasks';
 import type { SearchTask } from '@/functions/src/search/indexAccount';
 import type { ShareTask } from '@/functions/src/shares/shareTasks';
 import type { TimelineTask } from '@/functions/src/timeline/timelineTasks';
@@ -22,6 +23,7 @@ export type Task =
   | AccountDeletionTask
   | ExportTask
   | MediaTask
+  | ModerationTask
   | NotificationTask
   | SearchTask
   | ShareTask

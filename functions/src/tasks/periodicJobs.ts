@@ -7,7 +7,10 @@ interface PeriodicJob {
 
 /** Each job is a scheduled Cloud Function of the same name that enqueues its tasks. */
 export const PERIODIC_JOBS: Record<string, PeriodicJob> = {
-  recoveryJob: { intervalMinutes: 10, tasks: [{ type: 'requeueOverdueMedia' }, { type: 'sweepBroadcasts' }] },
+  recoveryJob: {
+    intervalMinutes: 10,
+    tasks: [{ type: 'requeueOverdueMedia' }, { type: 'sweepBroadcasts' }, { type: 'removeReportedContent' }],
+  },
   dailyJob: {
     intervalMinutes: 24 * 60,
     tasks: [

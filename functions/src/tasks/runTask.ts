@@ -10,6 +10,7 @@ import { exportTaskHandlers } from '@/functions/src/exports/exportTasks';
 import { liveTaskHandlers } from '@/functions/src/live/liveTasks';
 import { mediaTaskHandlers } from '@/functions/src/media/mediaTasks';
 import { notificationTaskHandlers } from '@/functions/src/notifications/notificationTasks';
+import { moderationTaskHandlers } from '@/functions/src/reports/moderationTasks';
 import { searchTaskHandlers } from '@/functions/src/search/indexAccount';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 import { shareTaskHandlers } from '@/functions/src/shares/shareTasks';
@@ -25,6 +26,7 @@ const TASK_HANDLERS: TaskHandlers<Task> = {
   ...accountDeletionTaskHandlers,
   ...exportTaskHandlers,
   ...mediaTaskHandlers,
+  ...moderationTaskHandlers,
   ...notificationTaskHandlers,
   ...searchTaskHandlers,
   ...shareTaskHandlers,

@@ -31,7 +31,9 @@ export const TASK_QUEUES = {
 } satisfies Record<string, TaskQueueOptions>;
 
 export function getQueueName(task: Task): keyof typeof TASK_QUEUES {
-  if (['processRecording', 'saveRecording', 'renderVideoDownload'].includes(task.type))
+  if (
+    ['processRecording', 'saveRecording', 'renderVideoDownload', 'renderDownloadSegment'].includes(task.type)
+  )
     return 'recordingQueue';
   return task.type === 'processPhoto' || task.type === 'renderPhotoDownload'
     ? 'photoQueue'

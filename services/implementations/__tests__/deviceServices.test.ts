@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Location from 'expo-location';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { deviceFileStore } from '@/services/implementations/deviceFileStore';
@@ -94,6 +94,24 @@ test('saving reports a refused permission', async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await deviceMediaSaver.saveToLibrary('https://store.example/key', 'original.jpg')).toBe('refused');
+});
+
+test('saving to a chosen directory leaves the file there and not in the cache', async () => {
+  const directory = new Directory(Paths.document, 'chosen');
+  directory.create();
+  const download = createCachedFile('voice.m4a');
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+  jest.spyOn(File, 'downloadFileAsync').mockResolvedValue(download);
+
+  await (await deviceMediaSaver.chooseDirectory()).saveFile('https://store.example/key', 'voice.m4a');
+
+  expect([new File(directory, 'voice.m4a').exists, download.exists]).toEqual([true, false]);
+});
+
+test.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])('%s means no directory', async (code) => {
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue({ code });
+
+  expect(await deviceMediaSaver.chooseDirectory()).toBeNull();
 });
 
 test('the location is the city, without the street', async () => {
