@@ -11,7 +11,7 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_APP_ID: z.string().min(1),
 });
 
-export interface AppConfig {
+interface AppConfig {
   apiUrl: string;
   firebase: FirebaseOptions;
 }

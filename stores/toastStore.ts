@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { getErrorMessage } from '@/services/api/apiErrors';
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
 }

@@ -27,10 +27,10 @@ test('acceptance 12: a tour with a single stop asks for at least 2, and saves wi
 });
 
 test('a fan finds an event and changes their answer', async ({ page, backend }) => {
-  const [host, fan] = [await createMember(backend), await createMember(backend)];
-  await fan.api.follows.followAccount({ accountId: host.id });
+  const [host, follower] = [await createMember(backend), await createMember(backend)];
+  await follower.api.follows.followAccount({ accountId: host.id });
   const target = await saveEvent(host);
-  await signIn(page, fan);
+  await signIn(page, follower);
   await openTab(page, 'Events');
   await getButton(page, /^Opening, /).click();
 

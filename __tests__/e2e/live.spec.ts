@@ -1,5 +1,5 @@
 import { expect, getButton, openTab, signIn, test } from '../support/browserTest';
-import { endBroadcast, goLive, openBroadcastSetup, sendLiveComment } from '../support/eventSteps';
+import { endBroadcast, submitBroadcast, openBroadcastSetup, sendLiveComment } from '../support/eventSteps';
 import { createMember } from '@/dev/backend/members';
 
 test('a broadcast reaches a fan with a comment, refuses an outsider and is saved as a video', async ({
@@ -7,14 +7,14 @@ test('a broadcast reaches a fan with a comment, refuses an outsider and is saved
   secondPage,
   backend,
 }) => {
-  const [host, fan] = [await createMember(backend), await createMember(backend)];
-  await fan.api.follows.followAccount({ accountId: host.id });
-  await Promise.all([signIn(page, host), signIn(secondPage, fan)]);
+  const [host, follower] = [await createMember(backend), await createMember(backend)];
+  await follower.api.follows.followAccount({ accountId: host.id });
+  await Promise.all([signIn(page, host), signIn(secondPage, follower)]);
   await openBroadcastSetup(page, 'In the studio');
-  await goLive(page);
+  await submitBroadcast(page);
 
   await test.step('the fan sees a moving picture and comments', async () => {
-    await expect.poll(() => fan.api.live.listLiveBroadcasts()).toHaveLength(1);
+    await expect.poll(() => follower.api.live.listLiveBroadcasts()).toHaveLength(1);
     await openTab(secondPage, 'Events');
     await openTab(secondPage, 'Timeline');
     await getButton(secondPage, /is live: In the studio/).click();
@@ -33,7 +33,7 @@ test('a broadcast reaches a fan with a comment, refuses an outsider and is saved
   });
 
   await test.step('outside the audience, the same member is disconnected and the link is refused', async () => {
-    await fan.api.follows.unfollowAccount({ accountId: host.id });
+    await follower.api.follows.unfollowAccount({ accountId: host.id });
     await expect(secondPage.getByText('No longer available')).toBeVisible();
     await secondPage.reload();
     await expect(secondPage.getByText('No longer available')).toBeVisible();

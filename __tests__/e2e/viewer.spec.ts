@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import {
   composePost,
-  doubleTap,
+  sendDoubleTap,
   expect,
   getButton,
   openTab,
@@ -49,7 +49,7 @@ test('acceptance 10: a double tap zooms in, and a swipe down then closes the vie
 }) => {
   await openViewer(page, backend, [await createJpeg({ width: 1200, height: 900 })]);
 
-  await doubleTap(page, SCREEN_CENTER);
+  await sendDoubleTap(page, SCREEN_CENTER);
   await expect.poll(() => readViewerWidth(page)).toBe(975);
   await swipeFinger(page, { x: 195, y: 300 }, { x: 195, y: 640 });
 

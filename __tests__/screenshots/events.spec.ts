@@ -2,7 +2,7 @@ import { expect, getButton, openTab, signIn, test } from '../support/browserTest
 import {
   endBroadcast,
   fillStop,
-  goLive,
+  submitBroadcast,
   openBroadcastSetup,
   openTourEditor,
   sendLiveComment,
@@ -42,7 +42,7 @@ test('events', async ({ page }) => {
 test('live', async ({ page, secondPage }) => {
   await openBroadcastSetup(page, 'In the studio');
   await captureScreen(page, 'live/setup');
-  await goLive(page);
+  await submitBroadcast(page);
   await preparePhone(secondPage);
   await signIn(secondPage, { handle: 'northlight' });
   await expect(getButton(secondPage, /is live/)).toBeVisible({ timeout: 60_000 });

@@ -44,21 +44,21 @@ async function holdStoreMode(mode, durationMs) {
 
 function createFaults({ page, context, backend, media }) {
   return {
-    slowStore: (durationMs) => holdStoreMode('slow', durationMs),
-    failingStore: (durationMs) => holdStoreMode('fail', durationMs),
-    refusingStore: (durationMs) => holdStoreMode('refuse', durationMs),
-    async droppedNetwork(durationMs) {
+    throttleStore: (durationMs) => holdStoreMode('slow', durationMs),
+    failStoreRequests: (durationMs) => holdStoreMode('fail', durationMs),
+    refuseStoreRequests: (durationMs) => holdStoreMode('refuse', durationMs),
+    async dropNetwork(durationMs) {
       await context.setOffline(true);
       await sleep(durationMs);
       await context.setOffline(false);
     },
-    killedApp: () => page.goto('/uploads'),
-    killedFunctions() {
+    killApp: () => page.goto('/uploads'),
+    killFunctions() {
       for (const pid of listWorkerPids(backend.instance)) process.kill(pid, 'SIGKILL');
       // The emulator keeps dead workers in its pool until it reloads.
       utimesSync(`${backend.instance.stateDirectory}/functions/index.js`, new Date(), new Date());
     },
-    async repeatedTasks() {
+    async repeatTasks() {
       const { docs } = await media.where('status', 'in', ['processing', 'ready']).get();
       const newestFirst = docs.toSorted(
         (first, second) => second.updateTime.toMillis() - first.updateTime.toMillis(),

@@ -126,7 +126,7 @@ export async function swipeFinger(page, from, to) {
 }
 
 /** The events are sent without waiting for each other, so a busy machine cannot stretch the gap between the taps. */
-export async function doubleTap(page, point) {
+export async function sendDoubleTap(page, point) {
   const session = await page.context().newCDPSession(page);
   const press = { type: 'touchStart', touchPoints: [point] };
   const release = { type: 'touchEnd', touchPoints: [] };

@@ -26,7 +26,7 @@ export async function openBroadcastSetup(page, title) {
   await page.getByRole('radio', { name: 'Fans' }).click();
 }
 
-export async function goLive(page) {
+export async function submitBroadcast(page) {
   await getButton(page, 'Go live').click();
   await expect(getButton(page, 'End broadcast')).toBeVisible();
 }

@@ -8,7 +8,7 @@ import type { CaptureSettings } from '@/components/capture/captureTypes';
 import { Button } from '@/components/ui/Button';
 import { MediaScreenFrame } from '@/components/ui/MediaScreenFrame';
 import { isRecordingKind } from '@/domain/media/mediaSchemas';
-import { useKeepCaptureMutation } from '@/hooks/capture/useKeepCaptureMutation';
+import { useSaveCaptureMutation } from '@/hooks/capture/useSaveCaptureMutation';
 import { useAddDraftFilesMutation, useDraftItems } from '@/hooks/compose/useDraft';
 import { formatMediaCount } from '@/lib/media/mediaKindLabels';
 import { showErrorToast } from '@/stores/toastStore';
@@ -21,15 +21,15 @@ export function CaptureScreen({ navigation }: MemberScreenProps<'Capture'>): Rea
   const [settings, setSettings] = useState(INITIAL_SETTINGS);
   const draftItems = useDraftItems();
   const libraryMutation = useAddDraftFilesMutation(mode.pickFiles);
-  const keepMutation = useKeepCaptureMutation();
+  const saveMutation = useSaveCaptureMutation();
   const openCompose = (): void => navigation.popTo('Compose');
 
   // Leaving follows the render that lifts the booth's guard. Compose says why a file was refused.
-  const { isSuccess: isKept, data: item } = keepMutation;
+  const { isSuccess: isSaved, data: item } = saveMutation;
   useEffect(() => {
     if (item && !isRecordingKind(item.kind)) navigation.replace('Editor', { item, isNewCapture: true });
-    else if (isKept) navigation.popTo('Compose');
-  }, [isKept, item, navigation]);
+    else if (isSaved) navigation.popTo('Compose');
+  }, [isSaved, item, navigation]);
 
   function pickFromLibrary(): void {
     libraryMutation.mutate(undefined, {
@@ -45,8 +45,8 @@ export function CaptureScreen({ navigation }: MemberScreenProps<'Capture'>): Rea
         mode={mode}
         settings={settings}
         onSettingsChange={(change) => setSettings({ ...settings, ...change })}
-        onCapture={keepMutation.mutate}
-        isSaving={keepMutation.isPending || isKept}
+        onCapture={saveMutation.mutate}
+        isSaving={saveMutation.isPending || isSaved}
         libraryButton={
           <RoundButton
             icon={mode.pickFiles ? 'folder-open-outline' : 'images-outline'}

@@ -21,11 +21,16 @@ import { RADII, SPACING } from '@/lib/theme/metrics';
 interface BroadcastSetupProps {
   isStarting: boolean;
   error: Error | null;
-  goLive: (values: BroadcastValues) => void;
+  submitBroadcast: (values: BroadcastValues) => void;
   controls: ReactNode;
 }
 
-export function BroadcastSetup({ isStarting, error, goLive, controls }: BroadcastSetupProps): ReactElement {
+export function BroadcastSetup({
+  isStarting,
+  error,
+  submitBroadcast,
+  controls,
+}: BroadcastSetupProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { defaultAudience } = useOwnAccount().settings;
@@ -39,7 +44,7 @@ export function BroadcastSetup({ isStarting, error, goLive, controls }: Broadcas
     },
   });
   const { field, fieldState } = useController({ control, name: 'audience' });
-  const submitForm = handleSubmit(goLive);
+  const submitForm = handleSubmit(submitBroadcast);
   return (
     <>
       <View style={styles.header}>

@@ -13,7 +13,7 @@ const ENTRY_OFFSET = 160;
 const CLOSE_DRAG_DISTANCE = 80;
 const TIMING = { duration: 200 };
 
-export interface SheetProps {
+interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   /** Called once the sheet is gone. Before that, iOS cannot present a picker, a screen or another sheet. */

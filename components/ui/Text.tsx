@@ -6,7 +6,7 @@ import { FONT_FAMILIES, TYPOGRAPHY, type TextVariant, type TextWeight } from '@/
 
 const MAX_FONT_SCALE = 2;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: TextWeight;
   color?: ColorName;

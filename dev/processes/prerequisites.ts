@@ -9,7 +9,7 @@ const INSTALL_HINTS = {
   ffprobe: 'Install ffmpeg, which includes it.',
 };
 
-export type ProgramName = keyof typeof INSTALL_HINTS;
+type ProgramName = keyof typeof INSTALL_HINTS;
 
 export function checkPrograms(programNames = Object.keys(INSTALL_HINTS) as ProgramName[]): void {
   for (const name of programNames) {

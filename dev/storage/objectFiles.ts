@@ -36,7 +36,7 @@ export function readSigningSecret(directory: string): string {
   return readFileSync(secretPath, 'utf8');
 }
 
-export interface SignedRequest {
+interface SignedRequest {
   method: string;
   key: string;
   expiresAtMs: number;

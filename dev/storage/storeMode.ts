@@ -3,7 +3,7 @@ import path from 'node:path';
 
 /** `slow` throttles transfers, `fail` answers 500 and `refuse` answers 403. */
 export const STORE_MODES = ['normal', 'slow', 'fail', 'refuse'] as const;
-export type StoreMode = (typeof STORE_MODES)[number];
+type StoreMode = (typeof STORE_MODES)[number];
 
 // The mode is a file, so the object server and every functions process see a change at once.
 function getModePath(directory: string): string {

@@ -30,9 +30,9 @@ export const handleSchema = z
   .min(MIN_HANDLE_LENGTH, HANDLE_LENGTH_MESSAGE)
   .max(MAX_HANDLE_LENGTH, HANDLE_LENGTH_MESSAGE);
 
-export const emailSchema = z.string().trim().toLowerCase().check(z.email('Enter a valid e-mail address.'));
+const emailSchema = z.string().trim().toLowerCase().check(z.email('Enter a valid e-mail address.'));
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
 

@@ -5,7 +5,7 @@ export interface ByteRange {
   byteCount: number;
 }
 
-export interface UploadPart extends ByteRange {
+interface UploadPart extends ByteRange {
   /** Starts at 1. */
   partNumber: number;
 }

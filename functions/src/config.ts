@@ -66,7 +66,7 @@ export function readMediaServerConfig(variables: Variables): MediaServerConfig {
   };
 }
 
-export interface ServerConfig {
+interface ServerConfig {
   /** The identity with which Cloud Tasks calls the task queues. */
   taskServiceAccount: string;
   mediaServer: MediaServerConfig;

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { isPermissionGranted, type CapturePermission } from '@/services/capture/capturePermissions';
 import { showErrorToast } from '@/stores/toastStore';
 
-export type PermissionsState =
+type PermissionsState =
   { status: 'pending' | 'granted' } | { status: 'refused'; permission: CapturePermission };
 
 async function readPermissions(

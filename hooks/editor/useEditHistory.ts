@@ -21,7 +21,7 @@ export interface EditControls {
   removeOperations: (...keys: string[]) => void;
 }
 
-export interface EditHistoryControls extends EditControls {
+interface EditHistoryControls extends EditControls {
   hasChanges: boolean;
   canUndo: boolean;
   canRedo: boolean;

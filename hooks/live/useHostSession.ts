@@ -8,8 +8,13 @@ import { useSession } from '@/hooks/session/useSession';
 import { UserFacingError } from '@/services/api/apiErrors';
 import type { StreamProps } from '@/services/interfaces/LiveService';
 
-export type HostSession = { streamProps: StreamProps } & (
-  | { phase: 'setup'; isStarting: boolean; error: Error | null; goLive: (values: BroadcastValues) => void }
+type HostSession = { streamProps: StreamProps } & (
+  | {
+      phase: 'setup';
+      isStarting: boolean;
+      error: Error | null;
+      submitBroadcast: (values: BroadcastValues) => void;
+    }
   | { phase: 'live'; broadcast: BroadcastView; status: StreamStatus; endBroadcast: () => void }
   | { phase: 'ending' }
   | { phase: 'ended'; broadcastId: string }
@@ -45,7 +50,7 @@ export function useHostSession(): HostSession {
       streamProps,
       isStarting: createMutation.isPending || (broadcastId !== null && !hasEnded),
       error: createMutation.error ?? startMutation.error ?? timeoutError,
-      goLive: (values) => {
+      submitBroadcast: (values) => {
         startMutation.reset();
         createMutation.mutate(values);
       },

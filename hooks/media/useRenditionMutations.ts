@@ -7,7 +7,7 @@ import { showToast } from '@/stores/toastStore';
 
 const POLL_INTERVAL_MS = 2000;
 
-export interface RenditionChange {
+interface RenditionChange {
   sendRequest: (api: ApiClient['renditions']) => Promise<void>;
   successMessage: string;
 }

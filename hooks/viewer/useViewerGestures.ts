@@ -86,7 +86,7 @@ export function useViewerGestures(options: ViewerGestureOptions): {
     };
   }
 
-  function glideOffset(
+  function startOffsetDecay(
     offset: SharedValue<number>,
     velocity: number,
     contentLength: number,
@@ -154,8 +154,8 @@ export function useViewerGestures(options: ViewerGestureOptions): {
         animateZoom(MIN_ZOOM, 0, 0);
         return scheduleOnRN(onIndexChange, nextIndex);
       }
-      glideOffset(offsetX, velocityX, content.width, frame.width);
-      glideOffset(offsetY, velocityY, content.height, frame.height);
+      startOffsetDecay(offsetX, velocityX, content.width, frame.width);
+      startOffsetDecay(offsetY, velocityY, content.height, frame.height);
     });
 
   const doubleTap = Gesture.Tap()

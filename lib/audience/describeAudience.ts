@@ -6,7 +6,7 @@ import { formatCount } from '@/lib/formatting/numbers';
 const MAX_LISTED_NAMES = 3;
 
 /** What is known of an audience's grants. `circles` is undefined until it has loaded. */
-export interface GrantDetails {
+interface GrantDetails {
   circles: CircleView[] | undefined;
   accountNames: string[];
 }

@@ -20,7 +20,7 @@ const UNBOUNDED_WIDTH = 100_000;
 /** The first letter is Hebrew or Arabic. */
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
 
-export interface TextStyle {
+interface TextStyle {
   fontSize: number;
   color: string;
   outlineColor?: string;

@@ -1,6 +1,6 @@
 import type { EditOperation } from '@/domain/editor/editOperations';
 
-export interface EditHistory {
+interface EditHistory {
   /** Every committed list, oldest first. */
   steps: EditOperation[][];
   stepIndex: number;

@@ -1,11 +1,11 @@
 import { createJustifiedRows, type Dimensions, type JustifiedRow } from '@/lib/layout/justifiedRows';
 
-export interface DatedItem extends Dimensions {
+interface DatedItem extends Dimensions {
   id: string;
   journalDate: string;
 }
 
-export type JournalRow<Item> =
+type JournalRow<Item> =
   /** `itemCount` is null while more of the day is still to be loaded. */
   | { type: 'day'; key: string; journalDate: string; itemCount: number | null }
   | { type: 'media'; key: string; row: JustifiedRow<Item> };

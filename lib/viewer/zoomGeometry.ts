@@ -27,7 +27,7 @@ export function getFocalOffset(offset: number, focalOffset: number, zoomFactor: 
   return focalOffset - (focalOffset - offset) * zoomFactor;
 }
 
-export interface DragEnd {
+interface DragEnd {
   translation: number;
   /** The part of `translation` that went past the picture's edge. At 1× it is all of it. */
   overscroll: number;

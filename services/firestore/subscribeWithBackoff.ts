@@ -5,7 +5,7 @@ const SLOW_AFTER_MS = 6000;
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 
-export interface ListenerCallbacks {
+interface ListenerCallbacks {
   /** Called only with the server's data. */
   onSnapshot: (snapshot: QuerySnapshot) => void;
   /** The listener is slow, disconnected or has failed, and is trying again. */

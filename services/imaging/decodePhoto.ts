@@ -5,7 +5,7 @@ import { MAX_EDITED_EDGE } from '@/domain/limits';
 import type { ImageFileFormat } from '@/lib/drawing/drawings';
 import type { Dimensions } from '@/lib/layout/justifiedRows';
 
-export interface DecodedPhoto {
+interface DecodedPhoto {
   image: SkImage;
   /** The upright size, reduced to MAX_EDITED_EDGE. */
   size: Dimensions;

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 
 /** Part of every key on the device. A release that changes a stored shape raises it and migrates the old keys. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export function getStorageKey(...segments: string[]): string {
   return ['dayroll', `v${STORAGE_FORMAT_VERSION}`, ...segments].join(':');

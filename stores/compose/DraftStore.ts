@@ -35,7 +35,7 @@ const draftDetailsSchema = z.object({
 });
 export type DraftDetails = z.infer<typeof draftDetailsSchema>;
 
-export interface DraftState {
+interface DraftState {
   details: DraftDetails;
   items: LocalMedia[];
   /** The files of the latest selection that cannot be posted. They are not stored. */

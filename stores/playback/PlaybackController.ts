@@ -5,7 +5,7 @@ import type { MediaStore } from '@/services/interfaces/MediaStore';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.1;
 
-export interface PlaybackState {
+interface PlaybackState {
   status: 'loading' | 'ready' | 'failed';
   /** What the user asked for. It stays true while the player buffers or reloads. */
   shouldPlay: boolean;

@@ -15,7 +15,7 @@ export interface OwnerAccess {
   viewer: Viewer;
 }
 
-export interface StoredContent {
+interface StoredContent {
   ownerId: string;
   audience: MediaAudience;
   albumId?: string | null;

@@ -17,7 +17,7 @@ export function getAccessKey({ audience, albumId }: Omit<AccessGroup, 'mediaCoun
   return createHash('sha256').update(identity).digest('hex').slice(0, 32);
 }
 
-export interface VisibleGroups {
+interface VisibleGroups {
   accessKeys: string[];
   mediaCount: number;
 }

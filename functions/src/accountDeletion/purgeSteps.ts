@@ -17,7 +17,7 @@ import type { ServerServices } from '@/functions/src/services/interfaces/ServerS
 const BATCH_SIZE = 50;
 
 /** Does a bounded amount of work, and resolves to whether there may be more. Every step can be repeated. */
-export type PurgeStep = (services: ServerServices, accountId: string) => Promise<boolean>;
+type PurgeStep = (services: ServerServices, accountId: string) => Promise<boolean>;
 
 type RemoveDocument = (
   services: ServerServices,

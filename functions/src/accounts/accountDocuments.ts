@@ -18,7 +18,7 @@ export interface AccountDocument extends ProfileValues {
   deletedAt: Timestamp | null;
 }
 
-export interface AccountSettingsDocument extends AccountSettings {
+interface AccountSettingsDocument extends AccountSettings {
   updatedAt: Timestamp;
 }
 

@@ -12,7 +12,7 @@ import type { ServerServices } from '@/functions/src/services/interfaces/ServerS
 /** An index counts down from here with time, so a new album comes first and cursors reveal no album count. */
 const MAX_SORT_INDEX = 99_999_999_999_999;
 
-export function addAlbumIndexFields(albumId: string, album: AlbumFields): AlbumDocument {
+function addAlbumIndexFields(albumId: string, album: AlbumFields): AlbumDocument {
   const sortIndex = String(album.sortIndex).padStart(String(MAX_SORT_INDEX).length, '0');
   return {
     ...album,

@@ -7,7 +7,7 @@ export interface BlockPair {
   blockedId: string;
 }
 
-export type BlockDocument = BlockPair & CreationFields;
+type BlockDocument = BlockPair & CreationFields;
 
 export function getBlocks(firestore: Firestore): CollectionReference<BlockDocument> {
   return getCollection(firestore, 'blocks');

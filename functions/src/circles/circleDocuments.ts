@@ -16,7 +16,7 @@ export interface CircleMembership {
   memberId: string;
 }
 
-export type CircleMemberDocument = CircleMembership & CreationFields;
+type CircleMemberDocument = CircleMembership & CreationFields;
 
 export function getCircles(firestore: Firestore): CollectionReference<CircleDocument> {
   return getCollection(firestore, 'circles');

@@ -3,7 +3,7 @@ import { ApiError } from '@/functions/src/api/errors';
 
 const SUGGESTION_COUNT = 8;
 
-export interface IndexedCity extends City, Coordinates {
+interface IndexedCity extends City, Coordinates {
   /** The city's own name first. */
   searchNames: string[];
 }

@@ -9,13 +9,13 @@ export interface EngagementFields {
   areCommentsOff?: boolean;
 }
 
-export interface CommentDocument extends CreationFields {
+interface CommentDocument extends CreationFields {
   authorId: string;
   text: string;
 }
 
 /** Keyed by `accountId`. */
-export interface LikeDocument extends CreationFields {
+interface LikeDocument extends CreationFields {
   accountId: string;
 }
 

@@ -18,7 +18,7 @@ export interface EventDocument extends EventValues, CreationFields {
   revision: number;
 }
 
-export interface RsvpDocument extends CreationFields {
+interface RsvpDocument extends CreationFields {
   eventId: string;
   hostId: string;
   accountId: string;

@@ -14,7 +14,7 @@ export interface FollowPair {
   followeeId: string;
 }
 
-export type FollowDocument = FollowPair & CreationFields;
+type FollowDocument = FollowPair & CreationFields;
 
 /** Keyed by `getFollowId`. */
 export function getFollows(firestore: Firestore): CollectionReference<FollowDocument> {

@@ -17,7 +17,7 @@ import type { ServerServices } from '@/functions/src/services/interfaces/ServerS
 import { syncTimeline } from '@/functions/src/timeline/syncTimeline';
 
 /** `end` removes a follow or a request, on behalf of either account. */
-export type FollowAction = 'request' | 'approve' | 'end';
+type FollowAction = 'request' | 'approve' | 'end';
 
 async function readNextStatus(
   { firestore }: ServerServices,

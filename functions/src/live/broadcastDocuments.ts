@@ -23,7 +23,7 @@ export interface BroadcastDocument extends BroadcastValues {
 }
 
 /** An account that has asked for the stream. */
-export interface ParticipantDocument {
+interface ParticipantDocument {
   accountId: string;
   tokenHash: string;
   tokenExpiresAtMs: number;

@@ -12,7 +12,7 @@ import type { ServerServices } from '@/functions/src/services/interfaces/ServerS
 
 export const LIVE_COMMENT_TRIGGER_PATH = 'broadcasts/{broadcastId}/comments/{commentId}';
 
-export interface LiveCommentDocument {
+interface LiveCommentDocument {
   senderId: string;
   text: string;
   sentAt: Timestamp;

@@ -15,7 +15,7 @@ import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
 import { deleteQueryResults } from '@/functions/src/firestore/deleteQueryResults';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
-export interface OwnBroadcast {
+interface OwnBroadcast {
   ownerId: string;
   broadcastId: string;
 }

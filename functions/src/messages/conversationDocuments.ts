@@ -2,7 +2,7 @@ import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/f
 import type { ConversationSummary, MessageContent } from '@/domain/messages/messages';
 import { getCollection } from '@/functions/src/firestore/getCollection';
 
-export interface ConversationDocument {
+interface ConversationDocument {
   memberIds: string[];
   /** The members who have ever sent a message. */
   senderIds: string[];
@@ -16,7 +16,7 @@ export interface MessageDocument extends MessageContent {
 }
 
 /** Keyed by its member, who alone writes it. Messages up to `clearedAt` are hidden from that member. */
-export interface ReadStateDocument {
+interface ReadStateDocument {
   lastReadAt: Timestamp;
   clearedAt: Timestamp;
 }

@@ -9,7 +9,7 @@ import type { ServerServices } from '@/functions/src/services/interfaces/ServerS
 /** Messages and read states share one trigger, and so one pool of instances. */
 export const CONVERSATION_TRIGGER_PATH = 'conversations/{conversationId}/{collectionId}/{documentId}';
 
-export interface ConversationWrite {
+interface ConversationWrite {
   conversationId: string;
   collectionId: string;
   before: unknown;

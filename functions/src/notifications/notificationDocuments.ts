@@ -16,7 +16,7 @@ export type Notification = { actorId: string } & (
   | { type: 'broadcast'; broadcastId: string }
 );
 
-export type NotificationDocument = Notification & CreationFields;
+type NotificationDocument = Notification & CreationFields;
 
 /** The same event has the same id, so a recipient is notified of it once. */
 export function getNotificationId(notification: Notification): string {
@@ -33,7 +33,7 @@ export function getNotifications(
   return getCollection(firestore, `accounts/${recipientId}/notifications`);
 }
 
-export interface PushTokenDocument extends DeviceToken {
+interface PushTokenDocument extends DeviceToken {
   accountId: string;
   updatedAt: Timestamp;
 }

@@ -9,7 +9,7 @@ import { readMediaWithOwner } from '@/functions/src/media/readMediaWithOwner';
 import { getMessages } from '@/functions/src/messages/conversationDocuments';
 
 /** What the reporter saw. */
-export interface Evidence {
+interface Evidence {
   reportedAccountId: string;
   text: string;
   /** The object to copy, if the content has one. */

@@ -20,7 +20,7 @@ import { ApiError } from '@/functions/src/api/errors';
 
 export const SEARCH_CURSOR_PATTERN = /^(\w*):(\d{10}_[A-Za-z0-9-]+)$/;
 
-export interface SearchRequest extends SearchFilters {
+interface SearchRequest extends SearchFilters {
   shouldIncludeMedia: boolean;
   cursor?: string | null;
 }

@@ -5,7 +5,7 @@ import { loadCities, requireCity } from '@/functions/src/cities/cityIndex';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 /** The distance in km of each city in the area that has accounts, by city id, nearest first. */
-export type CityDistances = Map<string, number>;
+type CityDistances = Map<string, number>;
 
 export async function readCityDistances(
   { firestore }: ServerServices,
