@@ -93,3 +93,17 @@ test('an edited profile shows its new name, website and photo', async ({ page, b
   await expect(page.getByRole('heading', { name: 'Zoë 📷' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'example.com/Work' })).toBeVisible();
 });
+
+test('a post’s menu blocks its owner and removes the card', async ({ page, backend }) => {
+  const [owner, follower] = [await createMember(backend), await createMember(backend)];
+  await follower.api.follows.followAccount({ accountId: owner.id });
+  await publishPost(backend, owner, { files: [await createJpeg()] });
+  await signIn(page, follower);
+
+  await getButton(page, 'Post options').click();
+  await getButton(page, 'Block').click();
+  await expect(page.getByText(`Block ${owner.handle}?`)).toBeVisible();
+  await getButton(page, 'Block').click();
+
+  await expect(page.getByText('Follow accounts to fill your timeline')).toBeVisible();
+});

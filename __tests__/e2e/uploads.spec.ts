@@ -4,6 +4,7 @@ import {
   expect,
   getButton,
   getField,
+  openTab,
   pickFiles,
   setStoreMode,
   signIn,
@@ -62,6 +63,33 @@ test('acceptance 09: photos posted offline are queued, and upload after reconnec
 
   await expect(page.getByTestId('media-tile')).toHaveCount(3);
   await expect(page.getByTestId('pending-tile')).toHaveCount(0);
+});
+
+test('an album shows only its own queued photos, until they are posted', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const member = await createMember(backend);
+  await member.api.albums.createAlbum({ title: 'Coast', audience: { privacy: 'public' } });
+  await signIn(page, member);
+  await openTab(page, 'Journal');
+  await page.getByRole('tab', { name: 'Albums' }).click();
+  await getButton(page, /^Coast/).click();
+  await expect(getButton(page, 'Post to this album')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await context.setOffline(true);
+  await composePost(page, await createJpegs(1));
+  await submitPost(page);
+
+  await getButton(page, /^Coast/).click();
+  await getButton(page, 'Post to this album').click();
+  await pickFiles(page, 'Choose from library', await createJpegs(2));
+  await submitPost(page);
+
+  await expect(getButton(page, 'Not posted yet: Queued')).toHaveCount(2);
+  await context.setOffline(false);
+  await expect(page.getByTestId('media-tile')).toHaveCount(2);
 });
 
 test('the queue resumes after a restart without duplicates', async ({ page, backend }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns';
 import { unzipSync } from 'fflate';
 import { saveEvent } from '@/__tests__/support/eventFixtures';
@@ -93,6 +94,18 @@ test('notifies the member when it is ready', async () => {
 
   expect((await member.api.notifications.listNotifications({})).items).toMatchObject([
     { type: 'export', link: 'dayroll://settings/export' },
+  ]);
+});
+
+test('pushes that it is ready without naming the member', async () => {
+  const member = await createMember();
+  const token = randomUUID();
+  await member.api.notifications.registerToken({ token, platform: 'ios' });
+
+  await exportFiles(member);
+
+  expect(await backend.services.pushSender.readPayloads(token)).toMatchObject([
+    { body: 'Your export is ready' },
   ]);
 });
 

@@ -10,6 +10,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { UploadBanner } from '@/components/uploads/UploadBanner';
 import { useAlbumQuery } from '@/hooks/albums/useAlbumQueries';
 
 export function AlbumScreen({ route }: MemberScreenProps<'Album'>): ReactElement {
@@ -28,7 +29,7 @@ export function AlbumScreen({ route }: MemberScreenProps<'Album'>): ReactElement
           )
         }
       />
-      <OfflineBanner />
+      {data?.album.audience ? <UploadBanner /> : <OfflineBanner />}
       <QueryBoundary query={albumQuery} loadingView={<JournalSkeleton />}>
         {({ album, owner }) => (
           <JournalList

@@ -30,8 +30,10 @@ export function ComposeScreen({ navigation }: MemberScreenProps<'Compose'>): Rea
   const discardSheet = useDisclosure();
   const hasItems = items.length > 0;
 
-  function postDraft(): void {
-    postMutation.mutate(undefined, { onSuccess: () => navigation.popTo('Tabs', { screen: 'Journal' }) });
+  function showPendingItems(): void {
+    const isOpenedFromAlbum = navigation.getState().routes.at(-2)?.name === 'Album';
+    if (isOpenedFromAlbum) navigation.goBack();
+    else navigation.popTo('Tabs', { screen: 'Journal' });
   }
 
   return (
@@ -70,7 +72,7 @@ export function ComposeScreen({ navigation }: MemberScreenProps<'Compose'>): Rea
             label={`Post ${formatMediaCount(items)}`}
             isLoading={postMutation.isPending}
             isDisabled={addMutation.isPending}
-            onPress={postDraft}
+            onPress={() => postMutation.mutate(undefined, { onSuccess: showPendingItems })}
           />
         </ScreenFooter>
       )}

@@ -7,11 +7,13 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useNotificationsQuery } from '@/hooks/notifications/useNotifications';
 
 export function ActivityScreen({ navigation }: MemberScreenProps<'Activity'>): ReactElement {
   const notificationsQuery = useNotificationsQuery();
+  const notifications = notificationsQuery.items;
   return (
     <Screen>
       <ScreenHeader
@@ -27,9 +29,16 @@ export function ActivityScreen({ navigation }: MemberScreenProps<'Activity'>): R
       <OfflineBanner />
       <PagedList
         pagedQuery={notificationsQuery}
-        rows={notificationsQuery.items}
+        rows={notifications}
         keyExtractor={(notification) => notification.id}
-        renderItem={({ item }) => <NotificationRow notification={item} />}
+        renderItem={({ item, index }) => (
+          <>
+            {item.isUnread !== notifications[index - 1]?.isUnread && (
+              <SectionHeading title={item.isUnread ? 'New' : 'Earlier'} />
+            )}
+            <NotificationRow notification={item} />
+          </>
+        )}
         loadingView={<ListSkeleton />}
         emptyView={
           <EmptyState

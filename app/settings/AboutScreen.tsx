@@ -22,7 +22,7 @@ export function AboutScreen(): ReactElement {
         </Text>
         <SettingsSection title="Open-source licences">
           {LICENSES.map(({ name, license, text }) => (
-            <SheetRow key={name} label={name} value={license} isTall>
+            <SheetRow key={name} label={name} description={license} isTall>
               {() => (
                 <ScrollView focusable>
                   <Text variant="footnote" selectable>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
+import { NOTIFICATION_ICONS } from '@/components/notifications/notificationIcons';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { OptionGroup, ToggleRow } from '@/components/ui/OptionRow';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
@@ -28,6 +29,7 @@ export function NotificationSettingsScreen(): ReactElement {
           {(Object.keys(NOTIFICATION_CATEGORIES) as NotificationCategory[]).map((category) => (
             <ToggleRow
               key={category}
+              icon={`${NOTIFICATION_ICONS[category]}-outline`}
               label={NOTIFICATION_CATEGORIES[category]}
               isOn={!mutedNotifications.includes(category)}
               onChange={(isOn) => setCategory(category, isOn)}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { MemberScreenProps } from '@/app/navigation/routes';
 import { FollowApprovalRow } from '@/components/follows/FollowApprovalRow';
 import { PostingSettings } from '@/components/settings/PostingSettings';
+import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SettingsSection } from '@/components/settings/SettingsSection';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { ThemeRow } from '@/components/settings/ThemeRow';
@@ -16,6 +17,7 @@ export function SettingsScreen({ navigation }: MemberScreenProps<'Settings'>): R
       <ScreenHeader title="Settings" />
       <OfflineBanner detail="Changes need a connection" />
       <ScreenBody>
+        <ProfileCard />
         <PostingSettings />
         <SettingsSection title="Privacy">
           <FollowApprovalRow />

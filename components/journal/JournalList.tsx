@@ -49,7 +49,7 @@ export function JournalList({
   const hasCriteria = Object.values(criteria).some(Boolean);
   const mediaQuery = useMediaListQuery(filter);
   const selection = useMediaSelection(mediaQuery.items);
-  const items = useJournalItems(mediaQuery.items, isOwner && !albumId && !hasCriteria);
+  const items = useJournalItems(mediaQuery.items, isOwner && !hasCriteria, albumId);
   const { hasNextPage } = mediaQuery.query;
   const rows = useMemo(() => createJournalRows(items, width, hasNextPage), [items, width, hasNextPage]);
   const canSelect = isOwner || isDownloadEnabled;

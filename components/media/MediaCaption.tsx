@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { MediaView } from '@/domain/media/mediaViews';
 
 const COLLAPSED_LINE_COUNT = 3;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** The caption and keywords. A tap shows all of a long one, which scrolls past `maxHeight`. */
 export function MediaCaption({
@@ -29,7 +30,7 @@ export function MediaCaption({
       >
         {media.caption !== '' && `${media.caption} `}
         <Text variant="callout" color="accentText">
-          {media.keywords.map((keyword) => `#${keyword}`).join(' ')}
+          {media.keywords.map((keyword) => `#${keyword.replace(/ /g, NO_BREAK_SPACE)}`).join(' ')}
         </Text>
       </Text>
     </ScrollView>

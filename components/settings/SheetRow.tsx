@@ -3,7 +3,10 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 
-interface SheetRowProps extends Pick<ComponentProps<typeof OptionRow>, 'icon' | 'label' | 'value'> {
+interface SheetRowProps extends Pick<
+  ComponentProps<typeof OptionRow>,
+  'icon' | 'label' | 'description' | 'value'
+> {
   isTall?: boolean;
   children: (closeSheet: () => void) => ReactNode;
 }

@@ -47,4 +47,4 @@ export function TimelineActions(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ badge: { position: 'absolute', top: SPACING.xs, right: 2 } });
+const styles = StyleSheet.create({ badge: { position: 'absolute', top: SPACING.xs, left: SPACING.xl } });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PostMenu } from './PostMenu';
 import { SharerLine } from './SharerLine';
 import { AccountRow } from '@/components/accounts/AccountRow';
 import { AudienceBadge } from '@/components/audience/AudienceBadge';
@@ -9,11 +10,13 @@ import { MediaBadge } from '@/components/media/MediaBadge';
 import { MediaCaption } from '@/components/media/MediaCaption';
 import { MediaRow } from '@/components/media/MediaRow';
 import { MediaTile } from '@/components/media/MediaTile';
+import { Text } from '@/components/ui/Text';
 import type { TimelinePost } from '@/domain/media/mediaViews';
 import { formatTimeAgo } from '@/lib/formatting/dates';
 import { formatNumber, joinDetails } from '@/lib/formatting/numbers';
 import { createPostRows } from '@/lib/layout/justifiedRows';
 import { formatMediaCount } from '@/lib/media/mediaKindLabels';
+import { listExposureLabels } from '@/lib/media/photoDetailLabels';
 import { SPACING } from '@/lib/theme/metrics';
 
 export const TimelineCard = memo(function TimelineCard({
@@ -42,6 +45,7 @@ export const TimelineCard = memo(function TimelineCard({
         onPress={() => navigation.navigate('Profile', { handle: owner.handle })}
       >
         <AudienceBadge privacy={leadMedia.privacy} />
+        <PostMenu media={leadMedia} owner={owner} />
       </AccountRow>
       {createPostRows(previewMedia, width).map((row, index) => (
         <MediaRow
@@ -70,7 +74,13 @@ export const TimelineCard = memo(function TimelineCard({
           )}
         />
       ))}
-      <EngagementBar media={leadMedia} owner={owner} engagement={engagement} />
+      <EngagementBar media={leadMedia} owner={owner} engagement={engagement}>
+        {mediaCount === 1 && leadMedia.photoDetails && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.exposure}>
+            {joinDetails(...listExposureLabels(leadMedia.photoDetails))}
+          </Text>
+        )}
+      </EngagementBar>
       <View style={styles.footer}>
         <MediaCaption media={leadMedia} />
       </View>
@@ -80,5 +90,6 @@ export const TimelineCard = memo(function TimelineCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },
+  exposure: { flexShrink: 1, paddingRight: SPACING.md },
   footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

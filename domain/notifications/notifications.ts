@@ -15,7 +15,7 @@ export const NOTIFICATION_CATEGORIES = {
 } as const;
 export type NotificationCategory = keyof typeof NOTIFICATION_CATEGORIES;
 
-/** `text` follows the actor's name. It is all that a push says, so it never holds anything that a member wrote. */
+/** `text` follows the actor's name, if `hasActorName`. It is all that a push says, so it never holds anything that a member wrote. */
 export const NOTIFICATION_TYPES = {
   message: { category: 'messages', text: 'sent you a message' },
   follower: { category: 'followers', text: 'became your fan' },
@@ -28,9 +28,14 @@ export const NOTIFICATION_TYPES = {
   eventChanged: { category: 'events', text: 'changed an event you responded to' },
   eventCancelled: { category: 'events', text: 'cancelled an event you responded to' },
   broadcast: { category: 'broadcasts', text: 'went live' },
-  export: { category: 'exports', text: '– your export is ready' },
+  export: { category: 'exports', text: 'Your export is ready' },
 } satisfies Record<string, { category: NotificationCategory; text: string }>;
 export type NotificationType = keyof typeof NOTIFICATION_TYPES;
+
+/** An export is the member's own doing, so its text stands alone. */
+export function hasActorName(type: NotificationType): boolean {
+  return type !== 'export';
+}
 
 export interface PushPayload {
   title: string;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTodayDate } from './useTodayDate';
 import type { MediaView } from '@/domain/media/mediaViews';
 import { useUploadState } from '@/hooks/uploads/useUploadState';
-import type { UploadItem } from '@/stores/uploads/uploadRecords';
+import type { UploadItem, UploadPost } from '@/stores/uploads/uploadRecords';
 
 export type PendingItem = UploadItem & { journalDate: string };
 export type JournalItem = MediaView | PendingItem;
@@ -11,8 +11,16 @@ export function isPendingItem(item: JournalItem): item is PendingItem {
   return 'fileName' in item;
 }
 
-/** Puts the member's queued items, newest post first, under today's date and before `media`. */
-export function useJournalItems(media: MediaView[], shouldIncludePending: boolean): JournalItem[] {
+function isListedPost(post: UploadPost | undefined, albumId: string | undefined): boolean {
+  return post?.purpose === 'post' && (albumId === undefined || post.details.albumId === albumId);
+}
+
+/** Puts the member's queued items, newest post first, under today's date and before `media`. `albumId` limits them to that album. */
+export function useJournalItems(
+  media: MediaView[],
+  shouldIncludePending: boolean,
+  albumId?: string,
+): JournalItem[] {
   const todayDate = useTodayDate();
   const uploadItems = useUploadState((state) => state.items);
   const posts = useUploadState((state) => state.posts);
@@ -24,10 +32,12 @@ export function useJournalItems(media: MediaView[], shouldIncludePending: boolea
     const pendingItems = [...uploadItems.values()]
       .filter(
         (item) =>
-          posts.get(item.postId)?.purpose === 'post' && item.status !== 'cancelled' && !readyIds.has(item.id),
+          isListedPost(posts.get(item.postId), albumId) &&
+          item.status !== 'cancelled' &&
+          !readyIds.has(item.id),
       )
       .sort((first, second) => getPostTime(second) - getPostTime(first))
       .map((item) => ({ ...item, journalDate: todayDate }));
     return [...pendingItems, ...media];
-  }, [media, shouldIncludePending, uploadItems, posts, todayDate]);
+  }, [media, shouldIncludePending, albumId, uploadItems, posts, todayDate]);
 }

@@ -14,17 +14,21 @@ function formatExposureTime(timeSec: number): string {
     : `${formatDecimal(timeSec)} s`;
 }
 
-/** ["FUJIFILM X-T5", "XF23mmF2", "23 mm", "f/5.6", "1/60", "ISO 400"], without the values that are missing. */
-export function listPhotoDetailLabels(details: PhotoDetails): string[] {
-  const { camera, lens, focalLengthMm, fNumber, exposureTimeSec, iso } = details;
+/** ["23 mm", "f/5.6", "1/60"], without the values that are missing. */
+export function listExposureLabels({ focalLengthMm, fNumber, exposureTimeSec }: PhotoDetails): string[] {
   return [
-    camera,
-    lens,
     focalLengthMm && `${formatDecimal(focalLengthMm)} mm`,
     fNumber && `f/${formatDecimal(fNumber)}`,
     exposureTimeSec && formatExposureTime(exposureTimeSec),
-    iso && `ISO ${iso}`,
   ].filter((label) => typeof label === 'string');
+}
+
+/** ["FUJIFILM X-T5", "XF23mmF2", "23 mm", "f/5.6", "1/60", "ISO 400"], without the values that are missing. */
+export function listPhotoDetailLabels(details: PhotoDetails): string[] {
+  const { camera, lens, iso } = details;
+  return [camera, lens, ...listExposureLabels(details), iso && `ISO ${iso}`].filter(
+    (label) => typeof label === 'string',
+  );
 }
 
 export function formatCaptureTime(capturedAt: string): string {

@@ -11,7 +11,7 @@ export const SIZES = {
   mediaGap: 2,
 } as const;
 
-export const ICON_SIZES = { sm: 14, md: 20, lg: 24, xl: 40 } as const;
+export const ICON_SIZES = { xs: 12, sm: 14, md: 20, lg: 24, xl: 40 } as const;
 
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.45;

@@ -1,6 +1,10 @@
 import * as logger from 'firebase-functions/logger';
 import { getPushTokens } from './notificationDocuments';
-import { NOTIFICATION_TYPES, type NotificationType } from '@/domain/notifications/notifications';
+import {
+  hasActorName,
+  NOTIFICATION_TYPES,
+  type NotificationType,
+} from '@/domain/notifications/notifications';
 import type { OwnerAccess } from '@/functions/src/access/AccessReader';
 import { getAccountSettingsRef } from '@/functions/src/accounts/accountDocuments';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
@@ -19,7 +23,8 @@ export async function sendPush(
   const settings = (await getAccountSettingsRef(firestore, recipientId).get()).data();
   if (!settings || settings.mutedNotifications.includes(category)) return;
 
-  const payload = { title: 'Dayroll', body: `${actor.account.displayName} ${text}`, link };
+  const body = hasActorName(type) ? `${actor.account.displayName} ${text}` : text;
+  const payload = { title: 'Dayroll', body, link };
   await Promise.all(
     tokens.docs.map((snapshot) => {
       const { token, platform } = snapshot.data();
