@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+import { createReadStream, existsSync } from 'node:fs';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import send from 'send';
 import { getObjectPath, readSigningSecret, signRequest, writeObjectFile } from './objectFiles';
@@ -13,6 +15,13 @@ async function* throttleChunks(directory: string, chunks: AsyncIterable<Buffer>)
     if (readStoreMode(directory) === 'slow') await sleep(chunk.length / SLOW_BYTES_PER_MS);
     yield chunk;
   }
+}
+
+async function isMp4File(filePath: string): Promise<boolean> {
+  return (
+    existsSync(filePath) &&
+    /^ftyp(isom|mp4|M4A)/.test(await text(createReadStream(filePath, { start: 4, end: 11 })))
+  );
 }
 
 /** The body has the form of an S3 error. */
@@ -60,8 +69,10 @@ async function handleRequest(
 
   if (method === 'PUT') await writeObjectFile(directory, key, throttleChunks(directory, request));
   if (mode === 'slow') await sleep(SLOW_RESPONSE_DELAY_MS);
-  if (method === 'PUT') response.end();
-  else send(request, key, { root: getObjectPath(directory, ''), maxAge: '15m' }).pipe(response);
+  if (method === 'PUT') return void response.end();
+  // Keys have no extension, and without one the iOS player opens only a response with a media type.
+  if (await isMp4File(getObjectPath(directory, key))) response.setHeader('Content-Type', 'video/mp4');
+  send(request, key, { root: getObjectPath(directory, ''), maxAge: '15m' }).pipe(response);
 }
 
 /** Serves the signed URLs of a LocalObjectStore with the same `directory`. */

@@ -31,3 +31,11 @@ test.each([
 
   expect((await fetch(url, { method: 'PUT', body: 'x' })).status).toBe(expectedStatus);
 });
+
+test('serves an MP4 file with its media type', async () => {
+  await store.writeObject('media/id/display', Buffer.from('\0\0\0\x20ftypisom'), 'video/mp4');
+
+  const response = await fetch(await store.createDownloadUrl('media/id/display', new Date()));
+
+  expect(response.headers.get('content-type')).toBe('video/mp4');
+});
