@@ -18,7 +18,7 @@ export function AboutScreen(): ReactElement {
         <Text>{`Version ${Constants.expoConfig?.version}. Every photo, kept as you shot it. Seen only by the people you choose.`}</Text>
         <Text variant="callout" color="textSecondary">
           Cities are from GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence. The
-          Inter, Fraunces and Noto fonts are under the SIL Open Font License.
+          Inter, Fraunces, Anton and Noto fonts are under the SIL Open Font License.
         </Text>
         <SettingsSection title="Open-source licences">
           {LICENSES.map(({ name, license, text }) => (
