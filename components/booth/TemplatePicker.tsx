@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { BOOTH_TEMPLATES, getStripLayout, type BoothTemplate } from '@/lib/booth/boothTemplates';
-import { fitInside } from '@/lib/layout/justifiedRows';
+import { fitInside } from '@/lib/layout/dimensions';
 import { SPACING } from '@/lib/theme/metrics';
 
 const DIAGRAM_BOUNDS = { width: 56, height: 52 };

@@ -8,7 +8,7 @@ import { FittedFrame } from '@/components/ui/FittedFrame';
 import type { CameraHandle } from '@/hooks/capture/useCamera';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { clampToRange } from '@/lib/editor/rects';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 import { RADII } from '@/lib/theme/metrics';
 
 /** expo-camera's zoom runs from 0 to 1. Spreading the fingers to twice their distance adds this much. */

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useDragGesture } from '@/hooks/editor/useDragGesture';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { moveRect, resizeRect, scaleRect, type Corner, type Rect } from '@/lib/editor/rects';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 import { RADII, SIZES } from '@/lib/theme/metrics';
 
 const CORNERS: Corner[] = [

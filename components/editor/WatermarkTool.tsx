@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { getWatermarkLayout, WATERMARK_OPACITY } from '@/domain/media/watermark';
 import { useDraftWatermark } from '@/hooks/compose/useDraftWatermark';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 
 export function WatermarkPanel(): ReactElement {
   return (

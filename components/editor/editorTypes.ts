@@ -1,7 +1,7 @@
 import type { EditControls } from '@/hooks/editor/useEditHistory';
 import type { EditSource } from '@/lib/editor/createEditDrawing';
 import type { EditGeometry } from '@/lib/editor/editGeometry';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 
 /** What every tool of the editor works with. */
 export interface ToolProps extends EditControls {

@@ -17,7 +17,7 @@ import { useMediaListQuery } from '@/hooks/media/useMediaQueries';
 import { useMediaSelection } from '@/hooks/mediaEdits/useMediaSelection';
 import { useSession } from '@/hooks/session/useSession';
 import { createJournalRows } from '@/lib/journal/journalRows';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 
 interface JournalListProps extends ProfileTabProps {
   albumId?: string;

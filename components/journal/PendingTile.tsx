@@ -6,7 +6,7 @@ import { MediaBadge } from '@/components/media/MediaBadge';
 import type { IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUploadState } from '@/hooks/uploads/useUploadState';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 import { getUploadByteCount } from '@/stores/uploads/localMedia';
 import type { UploadItem } from '@/stores/uploads/uploadRecords';
 

@@ -5,7 +5,8 @@ import { JournalSkeleton } from '@/components/journal/JournalSkeleton';
 import { PagedList } from '@/components/ui/PagedList';
 import type { MediaView } from '@/domain/media/mediaViews';
 import type { PagedQuery } from '@/hooks/queries/usePagedQuery';
-import { createJustifiedRows, type Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
+import { createJustifiedRows } from '@/lib/layout/justifiedRows';
 
 interface MediaGridProps<Item> {
   pagedQuery: PagedQuery<Item>;

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Dimensions, JustifiedRow } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
+import type { JustifiedRow } from '@/lib/layout/justifiedRows';
 import { SIZES } from '@/lib/theme/metrics';
 
 interface MediaRowProps<Item> {

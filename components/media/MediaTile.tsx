@@ -5,7 +5,7 @@ import { SignedImage } from './SignedImage';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Touchable } from '@/components/ui/Touchable';
 import type { MediaView } from '@/domain/media/mediaViews';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 import { getMediaLabel } from '@/lib/media/mediaLabels';
 import { selectListRendition } from '@/lib/media/selectRendition';
 import { SPACING } from '@/lib/theme/metrics';

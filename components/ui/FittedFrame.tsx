@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fitInside, type Dimensions } from '@/lib/layout/justifiedRows';
+import { fitInside, type Dimensions } from '@/lib/layout/dimensions';
 
 interface FittedFrameProps {
   /** Only the ratio counts. */

@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { usePlayback } from '@/hooks/viewer/usePlayback';
 import { useViewerGestures } from '@/hooks/viewer/useViewerGestures';
 import { formatNumber } from '@/lib/formatting/numbers';
-import { fitInside } from '@/lib/layout/justifiedRows';
+import { fitInside } from '@/lib/layout/dimensions';
 import { getMediaLabel } from '@/lib/media/mediaLabels';
 import { MIN_ZOOM } from '@/lib/viewer/zoomGeometry';
 

@@ -7,7 +7,7 @@ import { isRecordingKind } from '@/domain/media/mediaSchemas';
 import type { MediaView } from '@/domain/media/mediaViews';
 import type { Playback } from '@/hooks/viewer/usePlayback';
 import type { ViewerMotion } from '@/hooks/viewer/useViewerGestures';
-import { fitInside, type Dimensions } from '@/lib/layout/justifiedRows';
+import { fitInside, type Dimensions } from '@/lib/layout/dimensions';
 import { getMediaLabel } from '@/lib/media/mediaLabels';
 import { SPACING } from '@/lib/theme/metrics';
 

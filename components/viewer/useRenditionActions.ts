@@ -7,12 +7,13 @@ import { useRenditionMutation } from '@/hooks/media/useRenditionMutations';
 export function useRenditionActions({
   id: mediaId,
   kind,
+  purpose,
   photoDetails,
   ownerDetails,
 }: MediaView): SheetAction[] {
   const { mutate } = useRenditionMutation();
   const watermarkText = useWatermarkText();
-  if (!ownerDetails?.isPost) return [];
+  if (!ownerDetails || purpose !== 'post') return [];
   const { isWatermarked, isDetailsHidden, isEdited } = ownerDetails;
 
   const watermarkAction: SheetAction = {

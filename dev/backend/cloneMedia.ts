@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
-import { createJournalSortKey } from '@/domain/journal/journalDate';
+import { createJournalSortKey } from '@/domain/journal/journalSortKey';
 import { getAlbumCountsRef } from '@/functions/src/albums/albumDocuments';
 import { getMediaCollection, getPosts } from '@/functions/src/media/mediaDocuments';
 

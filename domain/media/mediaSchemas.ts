@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { watermarkTextSchema } from './watermark';
 import { idSchema } from '@/domain/identifiers';
-import { MAX_SELECTION_INDEX } from '@/domain/journal/journalDate';
+import { MAX_SELECTION_INDEX } from '@/domain/journal/journalSortKey';
 import {
   MAX_ALT_TEXT_LENGTH,
   MAX_CAPTION_LENGTH,

@@ -28,8 +28,6 @@ export type RenderState = 'current' | 'updating' | 'failed';
 export interface OwnerMediaDetails {
   originalKey: string;
   originalFormat: string;
-  /** False for an avatar or an attachment. */
-  isPost: boolean;
   isEdited: boolean;
   isWatermarked: boolean;
   isDetailsHidden: boolean;

@@ -1,7 +1,7 @@
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import type { Point } from '@/lib/editor/rects';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 
 interface DragOptions<Value> {
   testId: string;

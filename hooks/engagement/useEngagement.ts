@@ -7,7 +7,6 @@ import { useActionMutation } from '@/hooks/queries/useActionMutation';
 import { mapPageItems, PAGE_OPTIONS, usePagedQuery, type PagedQuery } from '@/hooks/queries/usePagedQuery';
 import { useSession } from '@/hooks/session/useSession';
 import type { AccountSession } from '@/stores/session/createAccountSession';
-import { showErrorToast } from '@/stores/toastStore';
 
 /** An item's engagement is cached in its own query and in its timeline card. */
 function updateCachedEngagement(
@@ -62,19 +61,15 @@ export function useLikeMutation(): UseMutationResult<void, Error, LikeChange> {
       likeCount: engagement.likeCount + Number(isLiked) - Number(engagement.isLiked),
     }));
   }
-  const mutation: UseMutationResult<void, Error, LikeChange> = useMutation({
+  return useActionMutation({
     scope: { id: 'likes' },
     mutationFn: (change) => session.api.engagement.setLike.mutate(change),
     onMutate: (change) => {
       void impactAsync(ImpactFeedbackStyle.Light);
       setCachedLike(change);
     },
-    onError: (error, change) => {
-      setCachedLike({ ...change, isLiked: !change.isLiked });
-      showErrorToast(error, () => mutation.mutate(change));
-    },
+    onRollback: (change) => setCachedLike({ ...change, isLiked: !change.isLiked }),
   });
-  return mutation;
 }
 
 export function useLikersQuery(mediaId: string): PagedQuery<ProfileView> {

@@ -1,7 +1,7 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withDecay, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 import {
   clampOffset,
   DOUBLE_TAP_ZOOM,

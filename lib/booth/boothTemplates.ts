@@ -1,5 +1,5 @@
 import type { Rect } from '@/lib/editor/rects';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 
 export interface BoothTemplate {
   label: string;

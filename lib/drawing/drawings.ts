@@ -7,7 +7,7 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 import { scaleRect, type Rect } from '@/lib/editor/rects';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 
 const JPEG_QUALITY = 95;
 

@@ -9,7 +9,7 @@ import {
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
 import { TEXT_FONT_FAMILIES } from './drawingFonts';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 
 /** Text is laid out at this size and then scaled, so it breaks at the same words at every resolution. */
 const LAYOUT_FONT_SIZE = 100;

@@ -18,7 +18,7 @@ import {
 import { MEME_FONT_FAMILIES } from '@/lib/drawing/drawingFonts';
 import { drawImagePart, type Drawing } from '@/lib/drawing/drawings';
 import { drawTextAt, fitText, layOutText, type TextBlock } from '@/lib/drawing/textBlocks';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 import { DRAWING_COLORS } from '@/lib/theme/drawingColors';
 
 export interface EditSource {

@@ -1,6 +1,6 @@
 import { createRectFromCorners, UNIT_RECT, type Point, type Rect } from './rects';
 import { findOperation, type EditOperation } from '@/domain/editor/editOperations';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 
 /** How the source photo maps to the output: cropped, then turned clockwise, then scaled. */
 export interface EditGeometry {

@@ -1,4 +1,4 @@
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 
 export interface Point {
   x: number;

@@ -1,4 +1,5 @@
-import { createJustifiedRows, type Dimensions, type JustifiedRow } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
+import { createJustifiedRows, type JustifiedRow } from '@/lib/layout/justifiedRows';
 
 interface DatedItem extends Dimensions {
   id: string;

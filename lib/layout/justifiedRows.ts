@@ -1,9 +1,5 @@
+import type { Dimensions } from './dimensions';
 import { SIZES } from '@/lib/theme/metrics';
-
-export interface Dimensions {
-  width: number;
-  height: number;
-}
 
 export interface JustifiedRow<Item> {
   height: number;
@@ -78,10 +74,4 @@ export function createPostRows<Item extends Dimensions>(
   const splitIndex = hasLandscapeLead ? 1 : 2;
   const groups = isOneRow ? [items] : [items.slice(0, splitIndex), items.slice(splitIndex)];
   return groups.map((group) => createRow(group, rowWidth, rowWidth * MAX_POST_ROW_HEIGHT_RATIO));
-}
-
-/** Returns the largest size with the aspect ratio of `content` that fits in `frame`. */
-export function fitInside(content: Dimensions, frame: Dimensions): Dimensions {
-  const scale = Math.min(frame.width / content.width, frame.height / content.height);
-  return { width: content.width * scale, height: content.height * scale };
 }

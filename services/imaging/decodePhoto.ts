@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { MAX_EDITED_EDGE } from '@/domain/limits';
 import type { ImageFileFormat } from '@/lib/drawing/drawings';
-import type { Dimensions } from '@/lib/layout/justifiedRows';
+import type { Dimensions } from '@/lib/layout/dimensions';
 
 interface DecodedPhoto {
   image: SkImage;

@@ -49,11 +49,11 @@ export function isBlockedEitherWay(model, first, second) {
 
 /** The members whom an audience of `owner` admits, the owner included. */
 export function listAudienceMembers(model, owner, audience) {
-  const fans = model.members.filter((member) => isFollowing(model, member, owner));
+  const followers = model.members.filter((member) => isFollowing(model, member, owner));
   const membersByLevel = {
     public: model.members,
-    fans,
-    friends: fans.filter((fan) => isFollowing(model, owner, fan)),
+    fans: followers,
+    friends: followers.filter((follower) => isFollowing(model, owner, follower)),
     circle: model.circles
       .filter(({ id }) => audience.circleIds.includes(id))
       .flatMap(({ members }) => [...members]),

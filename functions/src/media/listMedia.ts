@@ -1,7 +1,7 @@
 import { getMediaCollection } from './mediaDocuments';
 import { createMediaView } from './mediaViews';
 import { getKeywordTerms, type JournalCriteria } from '@/domain/journal/journalCriteria';
-import { getDateCursor } from '@/domain/journal/journalDate';
+import { getDateCursor } from '@/domain/journal/journalSortKey';
 import { MEDIA_PAGE_SIZE } from '@/domain/limits';
 import type { MediaView } from '@/domain/media/mediaViews';
 import type { Page } from '@/domain/pagination';

@@ -74,7 +74,6 @@ export async function createMediaView(
       ? {
           originalKey: output.originalKey,
           originalFormat: output.originalFormat,
-          isPost: media.purpose === 'post',
           isEdited: media.editedByteCount !== null,
           isWatermarked: media.watermarkText !== null,
           isDetailsHidden: media.isDetailsHidden,

@@ -1,5 +1,6 @@
 import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
-import { createJournalSortKey, getJournalDate, isValidTimeZone } from '@/domain/journal/journalDate';
+import { getJournalDate, isValidTimeZone } from '@/domain/journal/journalDate';
+import { createJournalSortKey } from '@/domain/journal/journalSortKey';
 import { getByteCountRejection, REJECTION_MESSAGES } from '@/domain/media/mediaFailures';
 import { isRecordingKind, type NewUpload } from '@/domain/media/mediaSchemas';
 import { getAccountSettingsRef } from '@/functions/src/accounts/accountDocuments';
