@@ -1,7 +1,7 @@
-import { setAudioModeAsync } from 'expo-audio';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { mediaDevices, MediaStream, RTCPeerConnection, RTCRtpSender, RTCView } from 'react-native-webrtc';
+import { resetAudioSession, routeAudioToSpeaker } from './liveAudioSession';
 import type { LiveService, PublisherProps, StreamProps } from '@/services/interfaces/LiveService';
 import { runPeerConnection, selectRecordableCodecs } from '@/services/live/signalling';
 import { useStreamTransport } from '@/services/live/useStreamTransport';
@@ -43,6 +43,7 @@ function useCameraStream({ facing, isMuted, onCameraError }: PublisherProps): Me
 
 function Publisher(props: PublisherProps): ReactNode {
   const stream = useCameraStream(props);
+  useEffect(() => resetAudioSession, []);
   useStreamTransport({ ...props, access: stream && props.access }, async (connection) => {
     const peer = new RTCPeerConnection();
     for (const track of stream?.getTracks() ?? []) {
@@ -64,20 +65,9 @@ function Publisher(props: PublisherProps): ReactNode {
   );
 }
 
-/** On iOS, WebRTC sets the play-and-record category while it connects, whose default output is the earpiece. */
-function routeAudioToSpeaker(): void {
-  if (Platform.OS !== 'ios') return;
-  // `allowsRecording` keeps that category. Headphones still take precedence over the speaker.
-  void setAudioModeAsync({
-    allowsRecording: true,
-    playsInSilentMode: true,
-    shouldRouteThroughEarpiece: false,
-    interruptionMode: 'doNotMix',
-  });
-}
-
 function Player(props: StreamProps): ReactNode {
   const [streamUrl, setStreamUrl] = useState<string | null>(null);
+  useEffect(() => resetAudioSession, []);
   function handleConnect(): void {
     routeAudioToSpeaker();
     props.onConnect();

@@ -40,6 +40,8 @@ async function renderPublisher() {
   };
 }
 
+beforeEach(() => setAudioModeAsync.mockClear());
+
 test('muting disables the audio track', async () => {
   const { audioTrack, setProps } = await renderPublisher();
 
@@ -70,4 +72,15 @@ test('on iOS, a connected player routes its audio to the speaker', () => {
   expect(setAudioModeAsync.mock.calls).toMatchObject([
     [{ allowsRecording: true, shouldRouteThroughEarpiece: false }],
   ]);
+});
+
+test.each([
+  ['publisher', renderPublisher],
+  ['player', () => render(<Player access={null} />)],
+])('on iOS, leaving the %s returns the audio session to playback', async (_, renderComponent) => {
+  const { unmount } = await renderComponent();
+
+  unmount();
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: true });
 });
