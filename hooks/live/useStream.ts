@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useState } from 'react';
 import type { StreamAccess } from '@/domain/live/broadcasts';
 import { useSession } from '@/hooks/session/useSession';
-import { sleep } from '@/lib/async/sleep';
+import { waitForDelay } from '@/lib/async/waitForDelay';
 import { isUnavailableError } from '@/services/api/apiErrors';
 import type { StreamProps } from '@/services/interfaces/LiveService';
 
@@ -38,7 +38,7 @@ export function useStream(broadcastId: string | null): { status: StreamStatus; s
     queryKey: ['streamAccess', useId(), broadcastId, attemptIndex],
     queryFn: broadcastId
       ? async () => {
-          if (attemptIndex > 0) await sleep(RECONNECT_DELAY_MS);
+          if (attemptIndex > 0) await waitForDelay(RECONNECT_DELAY_MS);
           return api.live.createStreamAccess.mutate({ broadcastId });
         }
       : skipToken,

@@ -1,4 +1,4 @@
-import { sleep } from '@/lib/async/sleep';
+import { waitForDelay } from '@/lib/async/waitForDelay';
 
 /** Reports each remaining second, then null. Returns false if it was aborted. */
 export async function runCountdown(
@@ -8,7 +8,7 @@ export async function runCountdown(
 ): Promise<boolean> {
   for (let remainingSec = durationSec; remainingSec > 0 && !signal.aborted; remainingSec -= 1) {
     onTick(remainingSec);
-    await sleep(1000, signal);
+    await waitForDelay(1000, signal);
   }
   onTick(null);
   return !signal.aborted;

@@ -1,6 +1,6 @@
 import type { MediaView } from '@/domain/media/mediaViews';
 import type { PreviewViewer } from '@/domain/visibility/previewViewer';
-import { sleep } from '@/lib/async/sleep';
+import { waitForDelay } from '@/lib/async/waitForDelay';
 import { isUnavailableError } from '@/services/api/apiErrors';
 import type { ApiClient } from '@/services/api/createApiClient';
 import type { ChosenDirectory, MediaSaver } from '@/services/interfaces/MediaSaver';
@@ -60,7 +60,7 @@ async function saveItem(
         await directory.saveFile(download.url, download.fileName);
         return 'saved';
       }
-      await sleep(POLL_INTERVAL_MS, signal);
+      await waitForDelay(POLL_INTERVAL_MS, signal);
     }
     return 'stopped';
   } catch (error) {

@@ -1,7 +1,7 @@
-/** Resolves after `durationMs`, or as soon as `signal` aborts. */
-export function sleep(durationMs: number, signal?: AbortSignal): Promise<void> {
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+export function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(finishWait, durationMs);
+    const timer = setTimeout(finishWait, delayMs);
     function finishWait(): void {
       clearTimeout(timer);
       signal?.removeEventListener('abort', finishWait);
