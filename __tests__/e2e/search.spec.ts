@@ -41,3 +41,15 @@ test('a search without results offers to clear the filters', async ({ page, back
 
   await expect(page.getByTestId('search-result').first()).toBeVisible();
 });
+
+test('an account type chip narrows the results', async ({ page, backend }) => {
+  await signIn(page, await createMember(backend));
+  await openTab(page, 'Search');
+  const results = page.getByTestId('search-result');
+  await expect(results.filter({ hasText: '@ridgeline' })).toBeVisible();
+
+  await getButton(page, 'Model').click();
+
+  await expect(results.filter({ hasText: '@mara_v' })).toBeVisible();
+  await expect(results.filter({ hasText: '@ridgeline' })).toHaveCount(0);
+});

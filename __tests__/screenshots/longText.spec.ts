@@ -67,5 +67,8 @@ for (const [name, phrase] of Object.entries(PHRASES)) {
       await page.getByText(phrase.slice(0, 10)).filter({ visible: true }).first().waitFor();
       await captureScreen(page, `${name}/${screenName}`);
     }
+    await page.goto(paths.event);
+    await page.getByText(/^Milan · /).evaluate((element) => element.scrollIntoView());
+    await captureScreen(page, `${name}/event-scrolled`);
   });
 }

@@ -30,6 +30,17 @@ test('settings', async ({ page }) => {
   await captureScreen(page, 'settings/export-ready');
   await getButton(page, 'Back').click();
 
+  for (const [name, buttonName] of Object.entries({
+    theme: /^Theme/,
+    'watermark-text': /^Watermark text/,
+    'sign-out': 'Sign out',
+  })) {
+    await getButton(page, buttonName).click();
+    await captureScreen(page, `settings/${name}`);
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+
   await getButton(page, /^Time zone/).click();
   await getField(page, 'A city in that time zone').fill('spring');
   await captureScreen(page, 'settings/time-zone');

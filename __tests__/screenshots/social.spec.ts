@@ -27,6 +27,10 @@ test('messages', async ({ page, context }) => {
   await getButton(page, /^Messages/).click();
   await expect(getButton(page, /^Northlight, /).last()).toBeVisible();
   await captureScreen(page, 'messages/inbox');
+  await getButton(page, 'New message').click();
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await captureScreen(page, 'messages/new');
+  await page.keyboard.press('Escape');
   await getButton(page, /^Northlight, You/).click();
   await expect(page.getByText('Shared post')).toBeVisible();
   await captureScreen(page, 'messages/conversation');
@@ -64,6 +68,11 @@ test('share and report', async ({ page }) => {
   await getButton(page, 'Send in a message').click();
   await page.getByRole('radio').first().click();
   await captureScreen(page, 'share/message');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await getButton(page, 'Share').click();
+  await getButton(page, 'Share to a circle').click();
+  await captureScreen(page, 'share/circle');
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await getButton(page, 'Share').click();

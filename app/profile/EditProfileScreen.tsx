@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import type { MemberScreenProps } from '@/app/navigation/routes';
 import { AccountTypeField } from '@/components/accounts/AccountTypeField';
@@ -12,11 +13,13 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { profileSchema } from '@/domain/accounts/accountSchemas';
 import type { City } from '@/domain/cities/cities';
 import { useOwnAccount } from '@/hooks/accounts/useOwnAccount';
 import { useUpdateProfileMutation } from '@/hooks/accounts/useProfile';
+import { SPACING } from '@/lib/theme/metrics';
 
 const formSchema = profileSchema.extend({ city: z.custom<City | null>() });
 
@@ -64,7 +67,17 @@ export function EditProfileScreen({ navigation }: MemberScreenProps<'EditProfile
         <Controller
           control={control}
           name="keywords"
-          render={({ field }) => <KeywordsField keywords={field.value} onChange={field.onChange} />}
+          render={({ field }) => (
+            <View style={styles.field}>
+              <Text variant="callout" weight="semibold">
+                Keywords
+              </Text>
+              <KeywordsField keywords={field.value} onChange={field.onChange} />
+              <Text variant="footnote" color="textSecondary">
+                People find you by these in search.
+              </Text>
+            </View>
+          )}
         />
         <FormTextField
           control={control}
@@ -84,3 +97,5 @@ export function EditProfileScreen({ navigation }: MemberScreenProps<'EditProfile
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: SPACING.sm } });

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { CirclesSheet } from './CirclesSheet';
 import { IndividualsSheet } from './IndividualsSheet';
 import { PRIVACY_LABELS } from './privacyLabels';
+import { AvatarStack } from '@/components/accounts/AvatarStack';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { createAudience, type Audience, type MediaPrivacy } from '@/domain/visibility/audience';
-import { useAccountSummaries } from '@/hooks/audience/useAudienceQueries';
+import { useAccountSummaries, useSampleAccounts } from '@/hooks/audience/useAudienceQueries';
 import { useCirclesQuery } from '@/hooks/circles/useCircles';
 import { describeAudience } from '@/lib/audience/describeAudience';
 import { SPACING } from '@/lib/theme/metrics';
@@ -49,6 +50,7 @@ export function AudiencePicker<Privacy extends MediaPrivacy>({
   const [openLevel, setOpenLevel] = useState<MediaPrivacy | null>(null);
   const sentence = useAudienceSentence(audience, albumAudience);
   const privacy = audience?.privacy;
+  const sampleAccounts = useSampleAccounts(privacy === 'inherit' ? albumAudience : audience);
   const effectivePrivacy = (privacy === 'inherit' && albumAudience?.privacy) || privacy;
   const hasNote = note !== undefined && privacy !== undefined && effectivePrivacy !== 'private';
   const hasGrants = privacy === 'circle' || privacy === 'individuals';
@@ -69,7 +71,7 @@ export function AudiencePicker<Privacy extends MediaPrivacy>({
           <Chip
             key={level}
             label={PRIVACY_LABELS[level].label}
-            icon={level === 'inherit' ? PRIVACY_LABELS.inherit.icon : undefined}
+            icon={PRIVACY_LABELS[level].icon}
             isSelected={level === privacy}
             onPress={() => selectLevel(level)}
           />
@@ -77,6 +79,7 @@ export function AudiencePicker<Privacy extends MediaPrivacy>({
       </ChipGroup>
       <Notice
         icon={PRIVACY_LABELS[effectivePrivacy ?? 'inherit'].icon}
+        picture={sampleAccounts.length > 0 ? <AvatarStack accounts={sampleAccounts} /> : undefined}
         message={hasNote ? `${sentence} ${note}` : sentence}
         action={hasGrants ? { label: 'Change', onPress: () => setOpenLevel(privacy) } : undefined}
       />

@@ -6,7 +6,7 @@ import { LocationRow } from './LocationRow';
 import { WatermarkRow } from './WatermarkRow';
 import { AlbumRow } from '@/components/albums/AlbumRow';
 import { MediaAudiencePicker } from '@/components/audience/MediaAudiencePicker';
-import { OptionGroup, ToggleRow } from '@/components/ui/OptionRow';
+import { OptionGroup } from '@/components/ui/OptionRow';
 import { useDraftActions, useDraftAudience, useDraftDetails, useDraftItems } from '@/hooks/compose/useDraft';
 import { useDraftAlbum } from '@/hooks/compose/useDraftAlbum';
 import { useLocationAutofill } from '@/hooks/compose/useLocationAutofill';
@@ -25,17 +25,11 @@ export function DraftForm(): ReactElement {
       <OptionGroup>
         <LocationRow
           locationName={details.locationName ?? ''}
-          onChange={(locationName) => updateDetails({ locationName })}
+          isLocationShown={details.isLocationShown}
+          onChange={updateDetails}
           isPermissionRefused={isPermissionRefused}
         />
-        <ToggleRow
-          icon="eye-outline"
-          label="Show location"
-          isOn={details.isLocationShown}
-          onChange={(isLocationShown) => updateDetails({ isLocationShown })}
-        />
         <AlbumRow album={album} unknownLabel="Loading…" audience={audience} onChange={selectAlbum} />
-        <ItemTextsRow />
         {hasPictures && <WatermarkRow />}
       </OptionGroup>
       <MediaAudiencePicker
@@ -43,6 +37,9 @@ export function DraftForm(): ReactElement {
         audience={audience}
         onChange={(newAudience) => updateDetails({ audience: newAudience })}
       />
+      <OptionGroup>
+        <ItemTextsRow />
+      </OptionGroup>
     </>
   );
 }

@@ -46,7 +46,7 @@ export function ToolBar({
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginTop: SPACING.md },
-  tools: { flexGrow: 1, justifyContent: 'space-between', paddingLeft: SPACING.xs },
+  tools: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: SPACING.xs },
   tool: {
     minWidth: SIZES.touchTarget,
     paddingHorizontal: SPACING.xs,

@@ -5,7 +5,7 @@ import { MediaAudiencePicker } from '@/components/audience/MediaAudiencePicker';
 import { CaptionInput } from '@/components/compose/CaptionInput';
 import { KeywordsField } from '@/components/compose/KeywordsField';
 import { LocationRow } from '@/components/compose/LocationRow';
-import { OptionGroup, ToggleRow } from '@/components/ui/OptionRow';
+import { OptionGroup } from '@/components/ui/OptionRow';
 import type { AlbumReference } from '@/domain/albums/albumViews';
 import type { MediaChanges } from '@/domain/media/mediaChanges';
 import type { MediaView } from '@/domain/media/mediaViews';
@@ -44,22 +44,15 @@ export function MediaEditForm({ items, changes, onChange }: MediaEditFormProps):
         keywords={changes.keywords ?? getSharedValue(items, ({ keywords }) => keywords) ?? []}
         onChange={(keywords) => addChanges({ keywords })}
       />
-      <AltTextField
-        altText={changes.altText ?? getSharedValue(items, ({ altText }) => altText) ?? ''}
-        onChange={(altText) => addChanges({ altText })}
-      />
       <OptionGroup>
         <LocationRow
           locationName={
             changes.locationName ?? getSharedValue(items, ({ locationName }) => locationName) ?? ''
           }
-          onChange={(locationName) => addChanges({ locationName })}
-        />
-        <ToggleRow
-          icon="eye-outline"
-          label="Show location"
-          isOn={changes.isLocationShown ?? items.some(({ ownerDetails }) => ownerDetails?.isLocationShown)}
-          onChange={(isLocationShown) => addChanges({ isLocationShown })}
+          isLocationShown={
+            changes.isLocationShown ?? items.some(({ ownerDetails }) => ownerDetails?.isLocationShown)
+          }
+          onChange={addChanges}
         />
         <AlbumRow album={album} unknownLabel="Several" audience={audience} onChange={selectAlbum} />
       </OptionGroup>
@@ -67,6 +60,10 @@ export function MediaEditForm({ items, changes, onChange }: MediaEditFormProps):
         audience={audience}
         albumAudience={album?.audience ?? null}
         onChange={(newAudience) => addChanges({ audience: newAudience })}
+      />
+      <AltTextField
+        altText={changes.altText ?? getSharedValue(items, ({ altText }) => altText) ?? ''}
+        onChange={(altText) => addChanges({ altText })}
       />
     </>
   );

@@ -42,5 +42,5 @@ export function MessageStatus({
 
 const styles = StyleSheet.create({
   failure: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
-  failureText: { flexShrink: 1 },
+  failureText: { flexShrink: 1, textAlign: 'right' },
 });

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SearchFilterSheet } from './SearchFilterSheet';
 import { Chip } from '@/components/ui/Chip';
+import { ACCOUNT_TYPES } from '@/domain/accounts/accountSchemas';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 import { ACCOUNT_TYPE_LABELS } from '@/lib/accounts/accountLabels';
 import { getAreaLabel, SEARCH_ORDER_LABELS, type SearchOptions } from '@/lib/search/searchOptions';
 import { SPACING } from '@/lib/theme/metrics';
 
-/** The active filters as chips. Each opens the filter sheet. */
+/** The active filters as chips, followed by the account types until one is chosen. */
 export function SearchFilterBar({
   options,
   onChange,
@@ -29,7 +30,13 @@ export function SearchFilterBar({
       >
         <Chip icon="options-outline" label="Filters" onPress={sheet.onOpen} />
         {accountType && (
-          <Chip isHighlighted label={ACCOUNT_TYPE_LABELS[accountType]} onPress={sheet.onOpen} />
+          <Chip
+            isHighlighted
+            label={ACCOUNT_TYPE_LABELS[accountType]}
+            accessibilityLabel={`Remove ${ACCOUNT_TYPE_LABELS[accountType]}`}
+            trailingIcon="close"
+            onPress={() => onChange({ ...options, accountType: null })}
+          />
         )}
         {areaLabel !== null && (
           <Chip isHighlighted icon="location-outline" label={areaLabel} onPress={sheet.onOpen} />
@@ -45,6 +52,14 @@ export function SearchFilterBar({
             onPress={sheet.onOpen}
           />
         )}
+        {!accountType &&
+          ACCOUNT_TYPES.map((type) => (
+            <Chip
+              key={type}
+              label={ACCOUNT_TYPE_LABELS[type]}
+              onPress={() => onChange({ ...options, accountType: type })}
+            />
+          ))}
       </ScrollView>
       <SearchFilterSheet {...sheet} options={options} onChange={onChange} />
     </>

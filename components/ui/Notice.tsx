@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -10,17 +10,19 @@ import { openAppSettings } from '@/services/permissions/openAppSettings';
 
 interface NoticeProps {
   icon: IconName;
+  /** Replaces the icon. */
+  picture?: ReactNode;
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
 /** An inline note. */
-export function Notice({ icon, message, isError, action }: NoticeProps): ReactElement {
+export function Notice({ icon, picture, message, isError, action }: NoticeProps): ReactElement {
   const styles = useStyles();
   return (
     <View role={isError ? 'alert' : undefined} style={[styles.notice, isError && styles.errorNotice]}>
-      <Icon name={icon} color={isError ? 'danger' : 'accentText'} />
+      {picture ?? <Icon name={icon} color={isError ? 'danger' : 'accentText'} />}
       <Text variant="footnote" style={styles.message}>
         {message}
       </Text>

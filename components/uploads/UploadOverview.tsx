@@ -4,14 +4,23 @@ import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/hooks/ui/useIsOffline';
+import { useRemainingUploadSec } from '@/hooks/uploads/useRemainingUploadSec';
 import type { UploadSummary } from '@/hooks/uploads/useUploadState';
 import { formatCount, formatNumber } from '@/lib/formatting/numbers';
 import { SPACING } from '@/lib/theme/metrics';
+import { formatRemainingTime } from '@/lib/uploads/remainingTime';
 
-function getHint({ activeItems, failedItems, isPaused }: UploadSummary, isOffline: boolean): string {
+function getHint(
+  { activeItems, failedItems, isPaused }: UploadSummary,
+  isOffline: boolean,
+  remainingSec: number | null,
+): string {
   if (activeItems.length === 0) return `${formatCount(failedItems.length, 'item')} could not be posted.`;
   if (isPaused) return 'Paused. Nothing is sent until you resume.';
-  return isOffline ? 'Waiting for a connection. Nothing is lost.' : 'You can keep browsing.';
+  if (isOffline) return 'Waiting for a connection. Nothing is lost.';
+  return remainingSec === null
+    ? 'You can keep browsing.'
+    : `${formatRemainingTime(remainingSec)}. You can keep browsing.`;
 }
 
 interface UploadOverviewProps {
@@ -22,6 +31,7 @@ interface UploadOverviewProps {
 
 export function UploadOverview({ summary, onRetryAll, onCancelAll }: UploadOverviewProps): ReactElement {
   const isOffline = useIsOffline();
+  const remainingSec = useRemainingUploadSec();
   const { postedCount, totalCount, failedItems } = summary;
   return (
     <View style={styles.overview}>
@@ -29,7 +39,7 @@ export function UploadOverview({ summary, onRetryAll, onCancelAll }: UploadOverv
         {`${formatNumber(postedCount)} of ${formatNumber(totalCount)} posted`}
       </Text>
       <Text variant="footnote" color="textSecondary">
-        {getHint(summary, isOffline)}
+        {getHint(summary, isOffline, remainingSec)}
       </Text>
       <ProgressBar label="All uploads" fraction={postedCount / totalCount} height={6} />
       {totalCount - postedCount > 1 && (

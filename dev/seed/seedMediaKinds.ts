@@ -17,7 +17,7 @@ function createPanningVideo(): Promise<Buffer> {
   );
 }
 
-function createPhotoWithDetails(): Promise<Buffer> {
+export function createPhotoWithDetails(): Promise<Buffer> {
   return sharp(getSeedPhotoPath('architecture-interior'))
     .withExif({
       IFD0: { Make: 'FUJIFILM', Model: 'X-T5' },

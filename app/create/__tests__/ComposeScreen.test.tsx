@@ -82,6 +82,16 @@ test('queues the post with the default audience and a hidden, auto-filled locati
   });
 });
 
+test('shows the location once Show location is turned on in its sheet', async () => {
+  const { session } = await renderDraft();
+  fireEvent.press(await screen.findByRole('button', { name: 'Location, Lisbon' }));
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Show location' }));
+
+  await screen.findByText('Shown on the post');
+  expect(session.draftStore.state.getState().details.isLocationShown).toBe(true);
+});
+
 test('offers Open Settings when the location permission is refused', async () => {
   await renderDraft({
     services: createFakeServices({
