@@ -52,6 +52,7 @@ module.exports = {
       modulePathIgnorePatterns,
     },
     createNodeProject('node', ['<rootDir>/{domain,functions,dev,benchmarks}/**/__tests__/*.test.ts']),
+    createNodeProject('bench', ['<rootDir>/benchmarks/**/__tests__/*.bench.ts']),
     createNodeProject('rules', ['<rootDir>/__tests__/rules/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/__tests__/functions/*.test.ts']),
     createNodeProject('adapters', ['<rootDir>/__tests__/adapters/*.test.ts']),

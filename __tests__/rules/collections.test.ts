@@ -38,6 +38,7 @@ const SERVER_DOCUMENTS = [
   ['accounts/owner/liveState/latest', []],
   ['broadcasts/broadcast', []],
   ['broadcasts/broadcast/participants/owner', []],
+  ['accounts/owner/eventEntries/event', []],
   ['events/event', []],
   ['rsvps/event_owner', []],
 

@@ -57,7 +57,7 @@ export function JournalList({
   const canStartSelection = canSelect && !selection.isActive;
 
   function renderTile(item: JournalItem, size: Dimensions): ReactElement {
-    if (isPendingItem(item)) return <PendingTile item={item} {...size} />;
+    if (isPendingItem(item)) return <PendingTile itemId={item.id} {...size} />;
     const toggleItem = (): void => selection.toggleItem(item.id);
     const openViewer = (): void => navigation.navigate('Viewer', { owner, filter, mediaId: item.id });
     return (

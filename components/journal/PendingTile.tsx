@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { LocalImage } from '@/components/media/LocalImage';
 import { MediaBadge } from '@/components/media/MediaBadge';
@@ -20,12 +20,16 @@ function getBadge(item: UploadItem, sentByteCount: number | undefined): { icon: 
 }
 
 /** A journal tile for an item that is still in the upload queue. */
-export function PendingTile({ item, width, height }: Dimensions & { item: UploadItem }): ReactElement {
+export const PendingTile = memo(function PendingTile({
+  itemId,
+  width,
+  height,
+}: Dimensions & { itemId: string }): ReactElement | null {
   const navigation = useNavigation();
-  const { icon, label } = getBadge(
-    item,
-    useUploadState((state) => state.sentByteCounts.get(item.id)),
-  );
+  const item = useUploadState((state) => state.items.get(itemId));
+  const sentByteCount = useUploadState((state) => state.sentByteCounts.get(itemId));
+  if (!item) return null;
+  const { icon, label } = getBadge(item, sentByteCount);
   return (
     <Touchable
       testID="pending-tile"
@@ -37,6 +41,6 @@ export function PendingTile({ item, width, height }: Dimensions & { item: Upload
       <MediaBadge icon={icon} label={width >= MIN_WIDTH_FOR_LABEL ? label : undefined} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({ image: { flex: 1, opacity: 0.65 } });

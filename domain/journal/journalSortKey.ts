@@ -23,3 +23,7 @@ export function createJournalSortKey(position: JournalPosition): string {
 export function getDateCursor(journalDate: string): string {
   return `${journalDate}~`;
 }
+
+export function getSelectionIndex(sortKey: string): number {
+  return MAX_SELECTION_INDEX - Number(sortKey.split('_').at(-2));
+}

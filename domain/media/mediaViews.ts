@@ -28,6 +28,7 @@ export type RenderState = 'current' | 'updating' | 'failed';
 export interface OwnerMediaDetails {
   originalKey: string;
   originalFormat: string;
+  selectionIndex: number;
   isEdited: boolean;
   isWatermarked: boolean;
   isDetailsHidden: boolean;

@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useTodayDate } from './useTodayDate';
 import type { MediaView } from '@/domain/media/mediaViews';
+import { useSession } from '@/hooks/session/useSession';
 import { useUploadState } from '@/hooks/uploads/useUploadState';
+import { mergePendingItems } from '@/lib/journal/mergePendingItems';
+import type { UploadQueueState } from '@/stores/uploads/UploadStore';
 import type { UploadItem, UploadPost } from '@/stores/uploads/uploadRecords';
 
 export type PendingItem = UploadItem & { journalDate: string };
@@ -15,29 +19,34 @@ function isListedPost(post: UploadPost | undefined, albumId: string | undefined)
   return post?.purpose === 'post' && (albumId === undefined || post.details.albumId === albumId);
 }
 
-/** Puts the member's queued items, newest post first, under today's date and before `media`. `albumId` limits them to that album. */
+function listPendingIds({ items, posts }: UploadQueueState, albumId: string | undefined): string[] {
+  return [...items.values()]
+    .filter(({ postId, status }) => status !== 'cancelled' && isListedPost(posts.get(postId), albumId))
+    .map(({ id }) => id);
+}
+
+/**
+ * Adds the member's queued items to `media`, under today's date. `albumId` limits them to that album.
+ * The result does not change with an upload's status or progress, which its tile follows itself.
+ */
 export function useJournalItems(
   media: MediaView[],
   shouldIncludePending: boolean,
   albumId?: string,
 ): JournalItem[] {
   const todayDate = useTodayDate();
-  const uploadItems = useUploadState((state) => state.items);
-  const posts = useUploadState((state) => state.posts);
+  const { uploadStore } = useSession();
+  const pendingIds = useUploadState(
+    useShallow((state) => (shouldIncludePending ? listPendingIds(state, albumId) : [])),
+  );
 
   return useMemo(() => {
-    if (!shouldIncludePending || uploadItems.size === 0) return media;
-    const readyIds = new Set(media.map(({ id }) => id));
-    const getPostTime = (item: UploadItem): number => posts.get(item.postId)?.createdAtMs ?? 0;
-    const pendingItems = [...uploadItems.values()]
-      .filter(
-        (item) =>
-          isListedPost(posts.get(item.postId), albumId) &&
-          item.status !== 'cancelled' &&
-          !readyIds.has(item.id),
-      )
-      .sort((first, second) => getPostTime(second) - getPostTime(first))
-      .map((item) => ({ ...item, journalDate: todayDate }));
-    return [...pendingItems, ...media];
-  }, [media, shouldIncludePending, albumId, uploadItems, posts, todayDate]);
+    if (pendingIds.length === 0) return media;
+    // The queue has the newest post last.
+    const pendingItems = pendingIds
+      .flatMap((id) => uploadStore.getItem(id) ?? [])
+      .map((item) => ({ ...item, journalDate: todayDate }))
+      .reverse();
+    return mergePendingItems(pendingItems, media, todayDate);
+  }, [media, pendingIds, uploadStore, todayDate]);
 }

@@ -1,4 +1,5 @@
 import type { UploadStore } from './UploadStore';
+import type { UploadItem } from './uploadRecords';
 import { createServerStateChange } from './uploadTransitions';
 import { MAX_STATUS_BATCH_SIZE } from '@/domain/limits';
 import type { UploadState } from '@/domain/media/mediaViews';
@@ -8,6 +9,8 @@ import { showErrorToast } from '@/stores/toastStore';
 
 const MIN_POLL_INTERVAL_MS = 700;
 const MAX_POLL_INTERVAL_MS = 5000;
+const LONG_QUEUE_LENGTH = 10;
+const LONG_QUEUE_POLL_INTERVAL_MS = 2000;
 
 interface ProcessingMonitorOptions {
   store: UploadStore;
@@ -35,7 +38,7 @@ export class ProcessingMonitor {
             timer = null;
             schedulePoll();
           });
-      }, this.pollIntervalMs);
+      }, this.getPollDelayMs());
     };
     const unsubscribe = this.options.store.state.subscribe(
       (state, previous) => state.items !== previous.items && schedulePoll(),
@@ -70,14 +73,24 @@ export class ProcessingMonitor {
 
     // The journal gets the ready items before their local previews go, so no tile disappears in between.
     if (changedStates.some(({ status }) => status === 'ready')) await this.options.onMediaChange();
-    for (const state of changedStates) await this.applyState(state);
+    await this.applyStates(changedStates);
   }
 
-  private async applyState(state: UploadState): Promise<void> {
+  private async applyStates(states: UploadState[]): Promise<void> {
     const { store } = this.options;
-    const item = store.getItem(state.mediaId);
-    if (item?.status !== 'processing') return;
-    if (state.status === 'ready') await store.removeItem(item, 'posted');
-    else await store.updateItems([item.id], createServerStateChange(state));
+    const readyItems: UploadItem[] = [];
+    for (const state of states) {
+      const item = store.getItem(state.mediaId);
+      if (item?.status !== 'processing') continue;
+      if (state.status === 'ready') readyItems.push(item);
+      else await store.updateItems([item.id], createServerStateChange(state));
+    }
+    await store.removeItems(readyItems, 'posted');
+  }
+
+  /** Each poll that finds ready items refetches the journal, so a long queue is polled less often. */
+  private getPollDelayMs(): number {
+    const isLongQueue = this.options.store.state.getState().items.size > LONG_QUEUE_LENGTH;
+    return Math.max(this.pollIntervalMs, isLongQueue ? LONG_QUEUE_POLL_INTERVAL_MS : 0);
   }
 }

@@ -124,7 +124,7 @@ export class UploadQueue {
     } catch {
       return waitForRetry(signal);
     }
-    await this.options.store.removeItem(item, 'cancelled');
+    await this.options.store.removeItems([item], 'cancelled');
   }
 }
 

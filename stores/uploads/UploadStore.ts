@@ -96,18 +96,22 @@ export class UploadStore {
     await this.itemStorage.writeRecords(changedItems);
   }
 
-  /** Removes an item with its file, and its post once that has no items. */
-  async removeItem(item: UploadItem, outcome: 'posted' | 'cancelled'): Promise<void> {
-    const remainingItems = this.listItems().filter(({ id }) => id !== item.id);
-    const isLastOfPost = !remainingItems.some(({ postId }) => postId === item.postId);
-    this.state.setState(({ posts, postedCount }) => ({
-      items: indexById(remainingItems),
-      posts: isLastOfPost ? indexById([...posts.values()].filter(({ id }) => id !== item.postId)) : posts,
-      postedCount: postedCount + (outcome === 'posted' ? 1 : 0),
-    }));
-    await this.itemStorage.deleteRecords([item.id]);
-    if (isLastOfPost) await this.postStorage.deleteRecords([item.postId]);
-    await deleteLocalMedia(this.fileStore, item);
+  /** Removes items with their files, and each post that has no items left. */
+  async removeItems(removedItems: UploadItem[], outcome: 'posted' | 'cancelled'): Promise<void> {
+    if (removedItems.length === 0) return;
+    const state = this.state.getState();
+    const items = new Map(state.items);
+    for (const { id } of removedItems) items.delete(id);
+    const remainingPostIds = new Set([...items.values()].map(({ postId }) => postId));
+    const emptyPostIds = removedItems.map(({ postId }) => postId).filter((id) => !remainingPostIds.has(id));
+    this.state.setState({
+      items,
+      posts: indexById([...state.posts.values()].filter(({ id }) => !emptyPostIds.includes(id))),
+      postedCount: state.postedCount + (outcome === 'posted' ? removedItems.length : 0),
+    });
+    await this.itemStorage.deleteRecords(removedItems.map(({ id }) => id));
+    await this.postStorage.deleteRecords(emptyPostIds);
+    for (const item of removedItems) await deleteLocalMedia(this.fileStore, item);
   }
 
   /** Null ends the item's transfer. */

@@ -32,11 +32,16 @@ async function createBrowserServices(): Promise<AppServices> {
   };
 }
 
-// A phone draws no focus outline or scroll bar, grows a multiline input, and drags no image under a finger.
-document.head.insertAdjacentHTML(
-  'beforeend',
-  '<style>input,textarea,[tabindex="-1"]{outline:none} textarea{field-sizing:content} *{scrollbar-width:none} img{-webkit-user-drag:none;user-select:none}</style>',
-);
+const PHONE_STYLES = [
+  // A phone draws no focus outline or scroll bar, grows a multiline input, and drags no image under a finger.
+  'input, textarea, [tabindex="-1"] { outline: none }',
+  '* { scrollbar-width: none }',
+  'textarea { field-sizing: content }',
+  'img { -webkit-user-drag: none; user-select: none }',
+  // A covered screen keeps its layout on a phone. Without a size, its list would mount every row.
+  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }',
+];
+document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLES.join('\n')}</style>`);
 
 const servicesPromise = createBrowserServices();
 

@@ -158,6 +158,7 @@ export const PURGE_STEPS: PurgeStep[] = [
   ),
   createGroupStep('timelineEntries', 'ownerId'),
   createGroupStep('timelineEntries', 'share.sourceOwnerId'),
+  createGroupStep('eventEntries', 'hostId'),
   createGroupStep('notifications', 'actorId'),
   createCollectionStep('reposts', 'ownerId'),
   createCollectionStep('reposts', 'sourceOwnerId'),

@@ -1,5 +1,5 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { getEvents, type EventDocument } from './eventDocuments';
+import { getEvents, type EventDocument, type EventEntry, type EventTimes } from './eventDocuments';
 import { createEventSummary, getNextStop } from './eventViews';
 import type { EventSummary } from '@/domain/events/eventViews';
 import { EVENT_PAGE_SIZE } from '@/domain/limits';
@@ -13,9 +13,12 @@ const UPCOMING_RANK_BASE = 10 ** 15;
 /** A past event's rank is this minus its end. */
 const PAST_RANK_BASE = 3 * 10 ** 15;
 
-interface EventPageOptions {
-  cursor: string | null | undefined;
-  shouldOmitCancelled?: boolean;
+/** Each query returns events, or entries that refer to events. */
+interface EventSources {
+  upcoming?: Query<EventTimes>[];
+  past?: Query<EventTimes>[];
+  /** A condition beyond visibility. */
+  isListed?: (event: EventDocument) => Promise<boolean>;
 }
 
 /** Reads one page of events in list order: upcoming events, soonest first, and then past events, latest first. */
@@ -25,39 +28,21 @@ export class EventPageReader {
 
   constructor(
     private readonly reader: AccessReader,
-    private readonly options: EventPageOptions,
+    private readonly cursor: string | null | undefined,
+    private readonly sources: EventSources,
   ) {
     this.nowMs = reader.services.getCurrentTime().getTime();
-    this.cursorRank = Number.parseInt(options.cursor ?? '0', 10);
+    this.cursorRank = Number.parseInt(cursor ?? '0', 10);
   }
 
-  isUpcoming({ endsAtMs }: EventDocument): boolean {
-    return endsAtMs > this.nowMs;
-  }
-
-  /** A tour's position changes as its stops pass, so no index orders the events in progress, and all are read. */
-  async readUpcomingEvents(ownerIds: string[]): Promise<EventDocument[]> {
-    const events = getEvents(this.reader.services.firestore).where('ownerId', 'in', ownerIds);
-    const minStartMs = Math.max(this.nowMs + 1, this.cursorRank - UPCOMING_RANK_BASE);
-    const [inProgress, notStarted] = await Promise.all([
-      events.where('endsAtMs', '>', this.nowMs).where('startsAtMs', '<=', this.nowMs).get(),
-      this.readUntilPageIsFull(events.where('startsAtMs', '>=', minStartMs).orderBy('startsAtMs')),
+  async readPage(): Promise<Page<EventSummary>> {
+    const { upcoming = [], past = [] } = this.sources;
+    const eventLists = await Promise.all([
+      ...upcoming.map((query) => this.readUpcomingEvents(query)),
+      ...past.map((query) => this.readPastEvents(query)),
     ]);
-    return [...inProgress.docs.map((snapshot) => snapshot.data()), ...notStarted];
-  }
-
-  readPastEvents(ownerId: string): Promise<EventDocument[]> {
-    return this.readUntilPageIsFull(
-      getEvents(this.reader.services.firestore)
-        .where('ownerId', '==', ownerId)
-        .where('endsAtMs', '<=', Math.min(this.nowMs, PAST_RANK_BASE - this.cursorRank))
-        .orderBy('endsAtMs', 'desc')
-        .orderBy('__name__', 'asc'),
-    );
-  }
-
-  async createPage(candidates: EventDocument[]): Promise<Page<EventSummary>> {
-    const events = (await this.filterListedEvents(candidates))
+    const events = eventLists
+      .flat()
       .sort((first, second) => (this.getOrderKey(first) < this.getOrderKey(second) ? -1 : 1))
       .slice(0, EVENT_PAGE_SIZE);
     const lastEvent = events[EVENT_PAGE_SIZE - 1];
@@ -67,32 +52,58 @@ export class EventPageReader {
     };
   }
 
+  /** A tour's position changes as its stops pass, so no index orders the events in progress, and all are read. */
+  private async readUpcomingEvents(query: Query<EventTimes>): Promise<EventDocument[]> {
+    const minStartMs = Math.max(this.nowMs + 1, this.cursorRank - UPCOMING_RANK_BASE);
+    const [inProgress, notStarted] = await Promise.all([
+      query.where('endsAtMs', '>', this.nowMs).where('startsAtMs', '<=', this.nowMs).get(),
+      this.readUntilPageIsFull(query.where('startsAtMs', '>=', minStartMs).orderBy('startsAtMs')),
+    ]);
+    return [...(await this.readListedEvents(inProgress.docs)), ...notStarted];
+  }
+
+  private readPastEvents(query: Query<EventTimes>): Promise<EventDocument[]> {
+    return this.readUntilPageIsFull(
+      query
+        .where('endsAtMs', '<=', Math.min(this.nowMs, PAST_RANK_BASE - this.cursorRank))
+        .orderBy('endsAtMs', 'desc')
+        .orderBy('__name__', 'asc'),
+    );
+  }
+
   private getOrderKey(event: EventDocument): string {
-    const rank = this.isUpcoming(event)
-      ? UPCOMING_RANK_BASE + getNextStop(event, this.nowMs).startsAtMs
-      : PAST_RANK_BASE - event.endsAtMs;
+    const rank =
+      event.endsAtMs > this.nowMs
+        ? UPCOMING_RANK_BASE + getNextStop(event, this.nowMs).startsAtMs
+        : PAST_RANK_BASE - event.endsAtMs;
     return `${String(rank).padStart(16, '0')}_${event.id}`;
   }
 
-  /** Keeps the events that follow the cursor and that the viewer may see. */
-  private async filterListedEvents(events: EventDocument[]): Promise<EventDocument[]> {
-    const { cursor, shouldOmitCancelled } = this.options;
-    const remaining = events.filter(
-      (event) => this.getOrderKey(event) > (cursor ?? '') && !(shouldOmitCancelled && event.isCancelled),
-    );
-    const decisions = await Promise.all(remaining.map((event) => this.reader.canViewContent(event)));
-    return remaining.filter((_, index) => decisions[index]);
+  /** Returns the event if it follows the cursor and the viewer may see it. */
+  private async readListedEvent(snapshot: QueryDocumentSnapshot<EventTimes>): Promise<EventDocument | null> {
+    const { reader, cursor, sources } = this;
+    const document = reader.keepDocument(snapshot) as EventDocument | EventEntry;
+    const eventId = 'eventId' in document ? document.eventId : document.id;
+    const event = await reader.readDocument(getEvents(reader.services.firestore).doc(eventId));
+    if (!event || this.getOrderKey(event) <= (cursor ?? '')) return null;
+    const isListed = (await reader.canViewContent(event)) && ((await sources.isListed?.(event)) ?? true);
+    return isListed ? event : null;
+  }
+
+  private async readListedEvents(snapshots: QueryDocumentSnapshot<EventTimes>[]): Promise<EventDocument[]> {
+    const events = await Promise.all(snapshots.map((snapshot) => this.readListedEvent(snapshot)));
+    return events.filter((event) => event !== null);
   }
 
   /** `query` must be in list order. */
-  private async readUntilPageIsFull(query: Query<EventDocument>): Promise<EventDocument[]> {
+  private async readUntilPageIsFull(query: Query<EventTimes>): Promise<EventDocument[]> {
     const events: EventDocument[] = [];
-    let lastSnapshot: QueryDocumentSnapshot<EventDocument> | undefined;
+    let lastSnapshot: QueryDocumentSnapshot<EventTimes> | undefined;
     do {
       const { docs } = await (lastSnapshot ? query.startAfter(lastSnapshot) : query)
         .limit(EVENT_PAGE_SIZE)
         .get();
-      events.push(...(await this.filterListedEvents(docs.map((snapshot) => snapshot.data()))));
+      events.push(...(await this.readListedEvents(docs)));
       lastSnapshot = docs[EVENT_PAGE_SIZE - 1];
     } while (lastSnapshot && events.length < EVENT_PAGE_SIZE);
     return events;

@@ -1,18 +1,27 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { getRsvps } from './eventDocuments';
+import { indexEventForFollowers, indexEventForRespondents, type IndexTask } from './indexEvents';
 import type { Notification } from '@/functions/src/notifications/notificationDocuments';
 import { notifyAccounts } from '@/functions/src/notifications/notificationTasks';
 import type { TaskHandlers } from '@/functions/src/tasks/TaskHandlers';
 
 const RESPONDENT_BATCH_SIZE = 100;
 
-export interface EventTask {
+interface NotifyTask {
   type: 'notifyRespondents';
   notification: Extract<Notification, { revision: number }>;
   afterRsvpId?: string;
 }
 
+export type EventTask =
+  | NotifyTask
+  | (IndexTask & { type: 'indexEventForFollowers' })
+  | (IndexTask & { type: 'indexEventForRespondents' });
+
 export const eventTaskHandlers: TaskHandlers<EventTask> = {
+  indexEventForFollowers,
+  indexEventForRespondents,
+
   async notifyRespondents(services, task) {
     const { notification, afterRsvpId } = task;
     const query = getRsvps(services.firestore)

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getEvents, getRsvpRef, getRsvps, type EventDocument } from './eventDocuments';
+import { createEventEntry, getEvents, getRsvpRef, getRsvps, type EventDocument } from './eventDocuments';
 import { readCoverMedia, requireVisibleEvent } from './eventViews';
 import { resolveStops } from './resolveStops';
 import type { EventValues, RsvpAnswer } from '@/domain/events/eventSchemas';
@@ -55,6 +55,8 @@ export async function saveEvent(
     return { previous: stored, revision: event.revision };
   });
 
+  for (const type of ['indexEventForFollowers', 'indexEventForRespondents'] as const)
+    await taskScheduler.enqueueTask({ type, hostId: ownerId, eventId });
   if (previous && previous.coverMediaId !== values.coverMediaId) await purgeCover(services, previous);
   if (previous?.isCancelled || fields.endsAtMs <= now.getTime()) return;
   // A member gets each notification once, so a later save reaches only those who are new to the audience.
@@ -86,6 +88,9 @@ export async function cancelEvent(
 export async function deleteEvent(services: ServerServices, event: EventDocument): Promise<void> {
   await purgeCover(services, event);
   await deleteQueryResults(getRsvps(services.firestore).where('eventId', '==', event.id));
+  await deleteQueryResults(
+    services.firestore.collectionGroup('eventEntries').where('eventId', '==', event.id),
+  );
   await getEvents(services.firestore).doc(event.id).delete();
 }
 
@@ -108,8 +113,7 @@ export async function setRsvp(
   const rsvpRef = getRsvpRef(services.firestore, eventId, accountId);
   if (answer)
     await rsvpRef.set({
-      eventId,
-      hostId: event.ownerId,
+      ...createEventEntry(event),
       accountId,
       answer,
       ...createCreationFields(now, accountId),

@@ -1,6 +1,7 @@
 import { getRenderState } from './getRenderState';
 import type { MediaDocument, StoredRendition } from './mediaDocuments';
 import { signFile } from './signFile';
+import { getSelectionIndex } from '@/domain/journal/journalSortKey';
 import type { MediaView, OwnerMediaDetails, RenditionView } from '@/domain/media/mediaViews';
 import { getStricterAudience } from '@/domain/visibility/audience';
 import type { AccessReader } from '@/functions/src/access/AccessReader';
@@ -74,6 +75,7 @@ export async function createMediaView(
       ? {
           originalKey: output.originalKey,
           originalFormat: output.originalFormat,
+          selectionIndex: getSelectionIndex(media.sortKey),
           isEdited: media.editedByteCount !== null,
           isWatermarked: media.watermarkText !== null,
           isDetailsHidden: media.isDetailsHidden,

@@ -3,6 +3,8 @@ import { addTimelineEntry, getTimelineEntries } from './timelineDocuments';
 import { AccessReader } from '@/functions/src/access/AccessReader';
 import { readVisibleGroups } from '@/functions/src/access/accessGroups';
 import type { AccountPair } from '@/functions/src/access/relationships';
+import { getEventEntries } from '@/functions/src/events/eventDocuments';
+import { addEventEntries } from '@/functions/src/events/indexEvents';
 import { getPosts } from '@/functions/src/media/mediaDocuments';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
@@ -20,16 +22,20 @@ async function removeOwnerEntries(
     .where('ownerId', '==', ownerId)
     .limit(POST_BATCH_SIZE)
     .get();
+  const eventEntries = await getEventEntries(services.firestore, viewerId)
+    .where('hostId', '==', ownerId)
+    .get();
   // The follow is read after the entries, so an entry that a new follow has just written is kept.
   const access = await new AccessReader(services, viewerId).readOwnerAccess(ownerId);
   if (access?.viewer.relationship.isFollower) return;
-  await Promise.all(entries.docs.map(pruneTimelineEntry));
+  await Promise.all([...entries.docs, ...eventEntries.docs].map(pruneTimelineEntry));
   if (entries.size === POST_BATCH_SIZE)
     await services.taskScheduler.enqueueTask({ type: 'syncTimeline', ownerId, viewerId });
 }
 
 /**
  * Brings one batch of an owner's posts in a viewer's timeline up to date, newest first, then enqueues the next.
+ * The first batch does the same for the owner's upcoming events.
  * Call it whenever the pair's relationship changes.
  */
 export async function syncTimeline(
@@ -41,6 +47,7 @@ export async function syncTimeline(
   const access = await reader.readOwnerAccess(ownerId);
   if (!access?.viewer.relationship.isFollower) return removeOwnerEntries(services, { ownerId, viewerId });
 
+  if (!afterSortKey) await addEventEntries(services, { ownerId, viewerId });
   const query = getPosts(firestore).where('ownerId', '==', ownerId).orderBy('sortKey', 'desc');
   const posts = await (afterSortKey ? query.startAfter(afterSortKey) : query).limit(POST_BATCH_SIZE).get();
   const batch = firestore.batch();
