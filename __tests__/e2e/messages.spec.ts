@@ -119,3 +119,12 @@ test('a push opens its conversation', async ({ page, backend }) => {
 
   await expect(getButton(page, `${ben.handle}: Thanks for following`)).toBeVisible();
 });
+
+test('an empty inbox leads to Search', async ({ page, backend }) => {
+  await signIn(page, await createMember(backend));
+  await getButton(page, 'Messages').click();
+
+  await getButton(page, 'Find accounts').click();
+
+  await expect(page.getByText('Accounts to discover')).toBeVisible();
+});

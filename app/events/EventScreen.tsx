@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { MemberScreenProps } from '@/app/navigation/routes';
-import { EventSkeleton } from '@/components/events/EventList';
 import { EventPage } from '@/components/events/EventPage';
+import { EventPageSkeleton } from '@/components/events/EventPageSkeleton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryFallback } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
@@ -13,9 +13,9 @@ export function EventScreen({ route }: MemberScreenProps<'Event'>): ReactElement
   if (eventQuery.data) return <EventPage event={eventQuery.data} />;
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader title="Event" />
       <OfflineBanner />
-      <QueryFallback query={eventQuery} loadingView={<EventSkeleton />} />
+      <QueryFallback query={eventQuery} loadingView={<EventPageSkeleton />} />
     </Screen>
   );
 }

@@ -5,6 +5,8 @@ import { AccountList } from '@/components/accounts/AccountList';
 import { FollowApprovalRow } from '@/components/follows/FollowApprovalRow';
 import { FollowButton } from '@/components/follows/FollowButton';
 import { FollowRequestButtons, RemoveFollowerButton } from '@/components/follows/FollowerActions';
+import { useSearchAction } from '@/components/search/useSearchAction';
+import type { ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { OptionGroup } from '@/components/ui/OptionRow';
@@ -12,7 +14,10 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import type { ProfileView } from '@/domain/accounts/accountViews';
+import { getJournalLink } from '@/domain/links/appLinks';
+import { useOwnAccount } from '@/hooks/accounts/useOwnAccount';
 import { useFollowListQuery, type FollowListName } from '@/hooks/follows/useFollowLists';
+import { copyLink } from '@/hooks/links/copyLink';
 import { SPACING } from '@/lib/theme/metrics';
 
 const TAB_LABELS: Record<FollowListName, string> = {
@@ -42,6 +47,15 @@ const EMPTY_TEXTS: Record<FollowListName, { title: string; message: string }> = 
 export function FollowsScreen({ route }: MemberScreenProps<'Follows'>): ReactElement {
   const [listName, setListName] = useState(route.params?.listName ?? 'listFollowers');
   const listQuery = useFollowListQuery(listName);
+  const { handle } = useOwnAccount().profile;
+  const emptyActions: Partial<Record<FollowListName, ButtonProps>> = {
+    listFollowers: {
+      label: 'Copy link',
+      icon: 'link-outline',
+      onPress: () => copyLink(getJournalLink(handle)),
+    },
+    listFollowees: useSearchAction(),
+  };
   return (
     <Screen>
       <ScreenHeader title="Fans" />
@@ -60,7 +74,9 @@ export function FollowsScreen({ route }: MemberScreenProps<'Follows'>): ReactEle
           </View>
         }
         renderActions={ROW_ACTIONS[listName]}
-        emptyView={<EmptyState icon="people-outline" {...EMPTY_TEXTS[listName]} />}
+        emptyView={
+          <EmptyState icon="people-outline" {...EMPTY_TEXTS[listName]} action={emptyActions[listName]} />
+        }
       />
     </Screen>
   );

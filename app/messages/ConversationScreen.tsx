@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { MemberScreenProps } from '@/app/navigation/routes';
+import { ConversationSkeleton } from '@/components/messages/ConversationSkeleton';
 import { ConversationView } from '@/components/messages/ConversationView';
 import { QueryFallback } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useRecipientQuery } from '@/hooks/messages/useConversation';
 
 export function ConversationScreen({ route }: MemberScreenProps<'Conversation'>): ReactElement {
@@ -16,7 +16,7 @@ export function ConversationScreen({ route }: MemberScreenProps<'Conversation'>)
       ) : (
         <>
           <ScreenHeader title="Conversation" />
-          <QueryFallback query={recipientQuery} loadingView={<ListSkeleton />} />
+          <QueryFallback query={recipientQuery} loadingView={<ConversationSkeleton />} />
         </>
       )}
     </Screen>

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ContactStrip } from '@/components/messages/ContactStrip';
 import { ConversationRow } from '@/components/messages/ConversationRow';
 import { NewMessageButton } from '@/components/messages/NewMessageButton';
+import { useSearchAction } from '@/components/search/useSearchAction';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListenerBoundary } from '@/components/ui/ListenerBoundary';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -23,6 +25,7 @@ const EMPTY_TEXTS = {
 export function InboxScreen(): ReactElement {
   const [tab, setTab] = useState<keyof typeof EMPTY_TEXTS>('conversations');
   const { query, loadMore } = useInbox();
+  const searchAction = useSearchAction();
   const requestCount = query.data?.filter(({ isRequest }) => isRequest).length ?? 0;
   const entries = query.data?.filter(({ isRequest }) => isRequest === (tab === 'requests')) ?? [];
 
@@ -47,10 +50,19 @@ export function InboxScreen(): ReactElement {
             renderItem={({ item }) => <ConversationRow entry={item} />}
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={loadMore}
-            ListEmptyComponent={<EmptyState icon="chatbubbles-outline" {...EMPTY_TEXTS[tab]} />}
+            contentContainerStyle={styles.list}
+            ListEmptyComponent={
+              <EmptyState
+                icon="chatbubbles-outline"
+                {...EMPTY_TEXTS[tab]}
+                action={tab === 'conversations' ? searchAction : undefined}
+              />
+            }
           />
         )}
       </ListenerBoundary>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { flexGrow: 1 } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { MemberScreenProps } from '@/app/navigation/routes';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { useSearchAction } from '@/components/search/useSearchAction';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -13,6 +14,7 @@ import { useNotificationsQuery } from '@/hooks/notifications/useNotifications';
 
 export function ActivityScreen({ navigation }: MemberScreenProps<'Activity'>): ReactElement {
   const notificationsQuery = useNotificationsQuery();
+  const searchAction = useSearchAction();
   const notifications = notificationsQuery.items;
   return (
     <Screen>
@@ -45,6 +47,7 @@ export function ActivityScreen({ navigation }: MemberScreenProps<'Activity'>): R
             icon="notifications-outline"
             title="Nothing new yet"
             message="New fans, likes, comments and shares appear here."
+            action={searchAction}
           />
         }
       />

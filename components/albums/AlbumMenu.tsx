@@ -5,8 +5,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { AlbumView } from '@/domain/albums/albumViews';
 import { useDeleteAlbumMutation } from '@/hooks/albums/useAlbumMutations';
-import { getAlbumReference } from '@/hooks/albums/useAlbumQueries';
-import { useDraftAlbum } from '@/hooks/compose/useDraftAlbum';
+import { useComposeInAlbum } from '@/hooks/compose/useComposeInAlbum';
 import { useDisclosure } from '@/hooks/ui/useDisclosure';
 
 /** The owner's controls in an album's header. */
@@ -15,12 +14,7 @@ export function AlbumMenu({ album }: { album: AlbumView }): ReactElement {
   const menu = useDisclosure();
   const coverSheet = useDisclosure();
   const deleteMutation = useDeleteAlbumMutation();
-  const { selectAlbum } = useDraftAlbum();
-
-  function composeInAlbum(): void {
-    selectAlbum(getAlbumReference(album));
-    navigation.navigate('Compose');
-  }
+  const composeInAlbum = useComposeInAlbum(album);
 
   const actions: SheetAction[] = [
     {

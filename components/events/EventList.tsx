@@ -14,7 +14,7 @@ interface EventListProps {
   onRefresh?: () => void;
 }
 
-export function EventSkeleton(): ReactElement {
+function EventSkeleton(): ReactElement {
   return (
     <Skeleton>
       <View style={styles.skeleton}>

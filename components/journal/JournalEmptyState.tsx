@@ -5,10 +5,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 interface JournalEmptyStateProps {
   ownerName: string;
   isOwner: boolean;
-  isAlbum: boolean;
 }
 
-export function JournalEmptyState({ ownerName, isOwner, isAlbum }: JournalEmptyStateProps): ReactElement {
+export function JournalEmptyState({ ownerName, isOwner }: JournalEmptyStateProps): ReactElement {
   const navigation = useNavigation();
   if (!isOwner) {
     return (
@@ -16,15 +15,6 @@ export function JournalEmptyState({ ownerName, isOwner, isAlbum }: JournalEmptyS
         icon="images-outline"
         title="Nothing to see yet"
         message={`Posts that ${ownerName} shares with you appear here.`}
-      />
-    );
-  }
-  if (isAlbum) {
-    return (
-      <EmptyState
-        icon="images-outline"
-        title="This album is empty"
-        message="Tap + to post to it, or select items in your journal and move them here."
       />
     );
   }

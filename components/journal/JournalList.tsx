@@ -28,6 +28,8 @@ interface JournalListProps extends ProfileTabProps {
   toolbar?: ReactElement;
   /** Shown when `criteria` match nothing. */
   noMatchView?: ReactElement;
+  /** Replaces the journal's empty state. */
+  emptyView?: ReactElement;
 }
 
 /** A journal or, with `albumId`, one album of it. Its owner can select items. */
@@ -38,6 +40,7 @@ export function JournalList({
   criteria = {},
   toolbar,
   noMatchView,
+  emptyView,
   viewAs,
   header,
   onRefresh,
@@ -98,9 +101,8 @@ export function JournalList({
         }
         loadingView={<JournalSkeleton />}
         emptyView={
-          (hasCriteria && noMatchView) || (
-            <JournalEmptyState ownerName={owner.displayName} isOwner={isOwner} isAlbum={!!albumId} />
-          )
+          (hasCriteria && noMatchView) ||
+          emptyView || <JournalEmptyState ownerName={owner.displayName} isOwner={isOwner} />
         }
       />
       {selection.isActive && <SelectionActions selection={selection} />}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ConversationHeader } from './ConversationHeader';
+import { ConversationSkeleton } from './ConversationSkeleton';
 import { MessageComposer } from './MessageComposer';
 import { MessageRow } from './MessageRow';
 import { RequestPanel } from './RequestPanel';
@@ -10,7 +11,6 @@ import type { SheetAction } from '@/components/ui/ActionSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListenerBoundary } from '@/components/ui/ListenerBoundary';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import type { ProfileView } from '@/domain/accounts/accountViews';
 import { useConversation } from '@/hooks/messages/useConversation';
 import { useConversationSummary } from '@/hooks/messages/useInbox';
@@ -60,7 +60,7 @@ export function ConversationView({
         actions={rows.length > 0 ? [clearAction, blockAction] : [blockAction]}
       />
       <OfflineBanner isStale={query.isPaused} />
-      <ListenerBoundary query={query} loadingView={<ListSkeleton />}>
+      <ListenerBoundary query={query} loadingView={<ConversationSkeleton />}>
         {() =>
           rows.length === 0 ? (
             <EmptyState

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { SearchResultCard } from './SearchResultCard';
+import { SearchSkeleton } from './SearchSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useAccountSearchQuery } from '@/hooks/search/useSearch';
 import { hasSearchFilters, type SearchOptions } from '@/lib/search/searchOptions';
 
@@ -25,7 +25,7 @@ export function AccountResults({ text, options, onClear }: AccountResultsProps):
       keyExtractor={(result) => result.id}
       renderItem={({ item }) => <SearchResultCard result={item} />}
       header={isSuggesting ? <SectionHeading title="Accounts to discover" /> : undefined}
-      loadingView={<ListSkeleton />}
+      loadingView={<SearchSkeleton />}
       emptyView={
         isSuggesting ? (
           <EmptyState

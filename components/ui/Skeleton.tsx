@@ -27,10 +27,10 @@ export function SkeletonBlock({ width = '100%', height, radius = 0 }: SkeletonBl
 }
 
 /** An avatar beside two lines of text. */
-export function SkeletonRow(): ReactElement {
+export function SkeletonRow({ avatarRadius = RADII.pill }: { avatarRadius?: number }): ReactElement {
   return (
     <View style={styles.row}>
-      <SkeletonBlock width={40} height={40} radius={RADII.card} />
+      <SkeletonBlock width={40} height={40} radius={avatarRadius} />
       <View style={styles.lines}>
         <SkeletonBlock width="45%" height={12} radius={RADII.control} />
         <SkeletonBlock width="28%" height={10} radius={RADII.control} />

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { MediaScreenFrame } from '@/components/ui/MediaScreenFrame';
 import { QueryFallback, type QueryState } from '@/components/ui/QueryBoundary';
-import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useColors } from '@/hooks/ui/useTheme';
 
 /** The viewer while it has no item to show. */
 export function ViewerFallback({ query }: { query: QueryState<unknown> }): ReactElement {
   return (
-    <Screen>
+    <MediaScreenFrame>
       <ScreenHeader dismissal="close" />
       <QueryFallback
         query={query}
@@ -16,7 +16,7 @@ export function ViewerFallback({ query }: { query: QueryState<unknown> }): React
           <ActivityIndicator aria-label="Loading" color={useColors().accent} style={styles.spinner} />
         }
       />
-    </Screen>
+    </MediaScreenFrame>
   );
 }
 
