@@ -1,7 +1,7 @@
-import { spawnSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { createJpeg, writeFixtureFiles } from '@/__tests__/support/images';
+import { processWithMemoryLimit } from '@/__tests__/support/processWithMemoryLimit';
 
 /** The memory of photoQueue. */
 const MEMORY_LIMIT_BYTES = 4 * 1024 ** 3;
@@ -40,22 +40,8 @@ for (const [name, createFile, expectedOutput] of CASES) {
   test(`${name}, under the task’s memory limit`, async ({}, testInfo) => {
     const [filePath] = await writeFixtureFiles(testInfo.outputPath(), [await createFile()]);
 
-    // prlimit is part of util-linux.
-    const { stdout, stderr } = spawnSync(
-      'prlimit',
-      [
-        `--data=${MEMORY_LIMIT_BYTES}`,
-        'npm',
-        'run',
-        '--silent',
-        'media:process',
-        '--',
-        filePath,
-        testInfo.outputPath('renditions'),
-      ],
-      { encoding: 'utf8' },
-    );
+    const output = processWithMemoryLimit(filePath, testInfo.outputPath('renditions'), MEMORY_LIMIT_BYTES);
 
-    expect(stdout + stderr).toMatch(expectedOutput);
+    expect(output).toMatch(expectedOutput);
   });
 }
