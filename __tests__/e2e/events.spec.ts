@@ -1,4 +1,4 @@
-import { expect, getButton, openTab, pickFiles, signIn, test } from '../support/browserTest';
+import { expect, getButton, getField, openTab, pickFiles, signIn, test } from '../support/browserTest';
 import { saveEvent } from '../support/eventFixtures';
 import { fillStop, openTourEditor } from '../support/eventSteps';
 import { createJpeg } from '../support/images';
@@ -41,4 +41,18 @@ test('a fan finds an event and changes their answer', async ({ page, backend }) 
   await expect
     .poll(async () => (await host.api.events.getEvent(target)).answerCounts)
     .toEqual({ going: 0, interested: 1, not_going: 0 });
+});
+
+test('a new event is in the list that its host returns to', async ({ page, backend }) => {
+  await signIn(page, await createMember(backend));
+  await openTab(page, 'Events');
+  await getButton(page, 'New event').click();
+  await getField(page, 'Title').fill('Birthday');
+  await fillStop(page, 0, 'Porto', 'Home');
+  await getButton(page, 'Save event').click();
+  await expect(getButton(page, 'Event options')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^Birthday, /)).toBeVisible();
 });

@@ -97,3 +97,20 @@ test('a report is filed, and offers a block', async ({ page, backend }) => {
     .get();
   expect(reports.docs.map((snapshot) => snapshot.get('reason'))).toEqual(['copyright']);
 });
+
+test('an album that holds only a repost is not called empty', async ({ page, backend }) => {
+  const [owner, member] = [await createMember(backend), await createMember(backend)];
+  const { mediaIds } = await publishPost(backend, owner, { files: [await createJpeg()] });
+  const { albumId } = await member.api.albums.createAlbum({
+    title: 'Finds',
+    audience: { privacy: 'public' },
+  });
+  await member.api.shares.addRepost({ albumId, mediaId: mediaIds[0] });
+  await signIn(page, member);
+
+  await page.goto(`/albums/${albumId}`);
+
+  await expect(page.getByText(`by ${owner.handle}`)).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(page.getByText('This album is empty')).toHaveCount(0);
+});

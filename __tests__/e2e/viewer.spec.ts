@@ -5,6 +5,7 @@ import {
   expect,
   getButton,
   openTab,
+  pinchFingers,
   signIn,
   submitPost,
   swipeFinger,
@@ -52,6 +53,24 @@ test('acceptance 10: a double tap zooms in, and a swipe down then closes the vie
   await sendDoubleTap(page, SCREEN_CENTER);
   await expect.poll(() => readViewerWidth(page)).toBe(975);
   await swipeFinger(page, { x: 195, y: 300 }, { x: 195, y: 640 });
+
+  await expect(page.getByTestId('viewer-media')).toHaveCount(0);
+});
+
+test('a pinch zooms between 1× and 5×', async ({ page, backend }) => {
+  await openViewer(page, backend, [await createJpeg({ width: 1200, height: 900 })]);
+
+  await pinchFingers(page, SCREEN_CENTER, 15, 300);
+  await expect.poll(() => readViewerWidth(page)).toBe(1950);
+  await pinchFingers(page, SCREEN_CENTER, 150, 5);
+
+  await expect.poll(() => readViewerWidth(page)).toBe(390);
+});
+
+test('a swipe up closes the viewer', async ({ page, backend }) => {
+  await openViewer(page, backend, [await createJpeg()]);
+
+  await swipeFinger(page, { x: 195, y: 520 }, { x: 195, y: 180 });
 
   await expect(page.getByTestId('viewer-media')).toHaveCount(0);
 });

@@ -125,6 +125,20 @@ export async function swipeFinger(page, from, to) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** Moves two fingers, above and below `center`, from `startOffset` to `endOffset` points away from it. */
+export async function pinchFingers(page, center, startOffset, endOffset) {
+  const session = await page.context().newCDPSession(page);
+  const stepCount = 30;
+  for (let step = 0; step <= stepCount; step += 1) {
+    const offset = startOffset + ((endOffset - startOffset) * step) / stepCount;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-offset, offset].map((distance, id) => ({ id, x: center.x, y: center.y + distance })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 /** The events are sent without waiting for each other, so a busy machine cannot stretch the gap between the taps. */
 export async function sendDoubleTap(page, point) {
   const session = await page.context().newCDPSession(page);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { MemberScreenProps } from '@/app/navigation/routes';
+import { AlbumEmptyState } from '@/components/albums/AlbumEmptyState';
 import { AlbumHeader } from '@/components/albums/AlbumHeader';
 import { AlbumMenu } from '@/components/albums/AlbumMenu';
-import { OwnAlbumEmptyState } from '@/components/albums/OwnAlbumEmptyState';
 import { DownloadAlbumButton } from '@/components/downloads/DownloadAlbumButton';
 import { JournalList } from '@/components/journal/JournalList';
 import { JournalSkeleton } from '@/components/journal/JournalSkeleton';
@@ -44,7 +44,7 @@ export function AlbumScreen({ route }: MemberScreenProps<'Album'>): ReactElement
                 <RepostStrip albumId={albumId} viewAs={viewAs} isOwner={Boolean(album.audience)} />
               </>
             }
-            emptyView={album.audience ? <OwnAlbumEmptyState album={album} /> : undefined}
+            emptyView={<AlbumEmptyState album={album} />}
             onRefresh={albumQuery.refetch}
           />
         )}

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import type { MemberScreenProps } from '@/app/navigation/routes';
 import { AccountTypeField } from '@/components/accounts/AccountTypeField';
@@ -10,6 +9,7 @@ import { CityField } from '@/components/cities/CityField';
 import { KeywordsField } from '@/components/compose/KeywordsField';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { LabeledField } from '@/components/ui/LabeledField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -19,7 +19,6 @@ import { profileSchema } from '@/domain/accounts/accountSchemas';
 import type { City } from '@/domain/cities/cities';
 import { useOwnAccount } from '@/hooks/accounts/useOwnAccount';
 import { useUpdateProfileMutation } from '@/hooks/accounts/useProfile';
-import { SPACING } from '@/lib/theme/metrics';
 
 const formSchema = profileSchema.extend({ city: z.custom<City | null>() });
 
@@ -68,15 +67,12 @@ export function EditProfileScreen({ navigation }: MemberScreenProps<'EditProfile
           control={control}
           name="keywords"
           render={({ field }) => (
-            <View style={styles.field}>
-              <Text variant="callout" weight="semibold">
-                Keywords
-              </Text>
+            <LabeledField label="Keywords">
               <KeywordsField keywords={field.value} onChange={field.onChange} />
               <Text variant="footnote" color="textSecondary">
                 People find you by these in search.
               </Text>
-            </View>
+            </LabeledField>
           )}
         />
         <FormTextField
@@ -97,5 +93,3 @@ export function EditProfileScreen({ navigation }: MemberScreenProps<'EditProfile
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: SPACING.sm } });

@@ -28,6 +28,13 @@ const EMPTY_TEXTS: Record<EventListName, { title: string; message: string }> = {
 export function EventsScreen(): ReactElement {
   const [listName, setListName] = useState<EventListName>('upcoming');
   const newEventAction = useNewEventAction();
+
+  function createEvent(): void {
+    // The new event is listed there when the member returns.
+    setListName('hosting');
+    newEventAction.onPress();
+  }
+
   return (
     <Screen isTab>
       <TopBar
@@ -36,14 +43,20 @@ export function EventsScreen(): ReactElement {
             Events
           </Text>
         }
-        actions={<IconButton icon="add" label="Create an event" onPress={newEventAction.onPress} />}
+        actions={<IconButton icon="add" label="Create an event" onPress={createEvent} />}
       />
       <SegmentedTabs labels={LIST_LABELS} value={listName} onChange={setListName} />
       <OfflineBanner />
       <EventList
         key={listName}
         pagedQuery={useEventListQuery(listName)}
-        emptyView={<EmptyState icon="calendar-outline" {...EMPTY_TEXTS[listName]} action={newEventAction} />}
+        emptyView={
+          <EmptyState
+            icon="calendar-outline"
+            {...EMPTY_TEXTS[listName]}
+            action={{ ...newEventAction, onPress: createEvent }}
+          />
+        }
       />
     </Screen>
   );

@@ -33,6 +33,7 @@ export function BlockedAccountRow({ account }: { account: AccountSummary }): Rea
         title={`Unblock ${account.displayName}?`}
         message="They can find you and see what is public, like any member. They don’t get back their place as a fan, in your circles or on your posts."
         confirmLabel="Unblock"
+        confirmVariant="primary"
         onConfirm={() => unblockMutation.mutate(account)}
       />
     </View>

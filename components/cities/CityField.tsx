@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { LabeledField } from '@/components/ui/LabeledField';
 import { OptionGroup, OptionRow } from '@/components/ui/OptionRow';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { City } from '@/domain/cities/cities';
 import { MAX_SEARCH_LENGTH } from '@/domain/limits';
@@ -73,10 +73,7 @@ function CitySearch({
 export function CityField({ city, ...props }: CityFieldProps): ReactElement {
   if (!city) return <CitySearch {...props} />;
   return (
-    <View style={styles.field}>
-      <Text variant="callout" weight="semibold">
-        {props.label ?? 'City'}
-      </Text>
+    <LabeledField label={props.label ?? 'City'}>
       <ChipGroup>
         <Chip
           icon="location-outline"
@@ -86,7 +83,7 @@ export function CityField({ city, ...props }: CityFieldProps): ReactElement {
           onPress={() => props.onChange(null)}
         />
       </ChipGroup>
-    </View>
+    </LabeledField>
   );
 }
 

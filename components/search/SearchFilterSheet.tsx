@@ -5,6 +5,7 @@ import { CityField } from '@/components/cities/CityField';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ChipField } from '@/components/ui/ChipField';
+import { LabeledField } from '@/components/ui/LabeledField';
 import { Notice, PermissionNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -53,15 +54,17 @@ function AreaFields({
   return (
     <>
       {origin && !city ? (
-        <ChipGroup>
-          <Chip
-            icon="navigate"
-            label="Near me"
-            accessibilityLabel="Remove my location"
-            trailingIcon="close"
-            onPress={clearOrigin}
-          />
-        </ChipGroup>
+        <LabeledField label="Location">
+          <ChipGroup>
+            <Chip
+              icon="navigate"
+              label="Near me"
+              accessibilityLabel="Remove my location"
+              trailingIcon="close"
+              onPress={clearOrigin}
+            />
+          </ChipGroup>
+        </LabeledField>
       ) : (
         <CityField
           city={city}

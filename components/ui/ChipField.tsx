@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from './Chip';
-import { Text } from './Text';
-import { SPACING } from '@/lib/theme/metrics';
+import { LabeledField } from './LabeledField';
 
 interface ChipFieldProps<Value> {
   label: string;
@@ -14,10 +12,7 @@ interface ChipFieldProps<Value> {
 /** A labelled single choice among a few options. */
 export function ChipField<Value>({ label, options, value, onChange }: ChipFieldProps<Value>): ReactElement {
   return (
-    <View style={styles.field}>
-      <Text variant="callout" weight="semibold" aria-hidden>
-        {label}
-      </Text>
+    <LabeledField label={label}>
       <ChipGroup radioLabel={label}>
         {options.map((option) => (
           <Chip
@@ -28,8 +23,6 @@ export function ChipField<Value>({ label, options, value, onChange }: ChipFieldP
           />
         ))}
       </ChipGroup>
-    </View>
+    </LabeledField>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: SPACING.sm } });
