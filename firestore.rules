@@ -147,10 +147,18 @@ service cloud.firestore {
             && comment.sentAt == request.time;
         }
 
+        // Mirrors RATE_LIMITS.comment. The comment's trigger increments the counter.
+        function isBelowRateLimit() {
+          let windowEndMs = (request.time.toMillis() / 3600000 + 1) * 3600000;
+          let counterPath = /databases/$(database)/documents/accounts/$(request.auth.uid)/rateLimits/$('comment_' + string(windowEndMs));
+          return !exists(counterPath) || get(counterPath).data.count < 600;
+        }
+
         allow read: if canViewContent(getBroadcast()) && resource.data.senderId == request.auth.uid;
         allow create: if canViewContent(getBroadcast())
           && getBroadcast().state == 'live'
-          && isValidComment(request.resource.data);
+          && isValidComment(request.resource.data)
+          && isBelowRateLimit();
       }
 
       // The server copies a comment to each participant, unless they and its sender block each other.

@@ -1,6 +1,7 @@
 import { createLiveBroadcast } from '../support/liveFixtures';
 import { backend, createMember, firestore, followAccount } from '../support/testBackend';
 import { listDeliveredComments, sendLiveComment } from '@/dev/backend/liveComments';
+import { AccessReader } from '@/functions/src/access/AccessReader';
 import { deliverLiveComment } from '@/functions/src/live/commentCopies';
 
 let host;
@@ -15,6 +16,8 @@ beforeEach(async () => {
   ({ broadcastId } = await createLiveBroadcast(host));
   for (const member of [host, sender]) await joinBroadcast(member);
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const joinBroadcast = (member) => member.api.live.createStreamAccess({ broadcastId });
 const sendComment = (member) => sendLiveComment(backend, member, broadcastId, 'Hello');
@@ -70,6 +73,21 @@ describe.each([
     expect(await listComments(viewer)).toEqual([]);
   });
 
+  test.each([
+    ['a new comment', () => joinBroadcast(viewer), () => sendComment(sender)],
+    ['an earlier comment', () => sendComment(sender), () => joinBroadcast(viewer)],
+  ])('during the delivery of %s, no copy remains', async (_, prepareDelivery, runDelivery) => {
+    await prepareDelivery();
+    jest.spyOn(AccessReader.prototype, 'readBlockedIds').mockImplementationOnce(async () => {
+      await createBlock();
+      return [];
+    });
+
+    await runDelivery();
+
+    expect(await listComments(viewer)).toEqual([]);
+  });
+
   test('an existing copy is deleted', async () => {
     await joinBroadcast(viewer);
     await sendComment(sender);
@@ -77,5 +95,17 @@ describe.each([
     await createBlock();
 
     expect([await listComments(viewer), await listComments(host)]).toEqual([[], ['Hello']]);
+  });
+});
+
+test('the 600th comment of an hour reaches the rate limit', async () => {
+  const windowEndMs = Date.parse('2030-01-01T13:00Z');
+  await firestore.doc(`accounts/${sender.id}/rateLimits/comment_${windowEndMs}`).set({ count: 599 });
+  await sender.api.live.checkCommentLimit();
+
+  await sendComment(sender);
+
+  await expect(sender.api.live.checkCommentLimit()).rejects.toMatchObject({
+    userMessage: 'That’s too many comments for now. Try again in 1 hour.',
   });
 });

@@ -42,7 +42,9 @@ const TARGET_FACTORIES = {
   },
 };
 
-async function moderateReport(type, status) {
+afterEach(() => jest.restoreAllMocks());
+
+async function createReport(type, status) {
   const pair = await createAccountPair();
   await followAccount(pair.viewer, pair.owner);
   const [target, targetPath] = await TARGET_FACTORIES[type](pair);
@@ -50,14 +52,26 @@ async function moderateReport(type, status) {
   const [report] = (await firestore.collection('reports').where('reporterId', '==', pair.viewer.id).get())
     .docs;
   await report.ref.update({ status });
+  await backend.runDueTasks();
+  return { ...pair, target, targetPath, reportRef: report.ref };
+}
 
+async function runModerationTask() {
   await backend.enqueueTask({ type: 'removeReportedContent' });
   await backend.runDueTasks();
+}
 
+async function readOutcome({ targetPath, reportRef }) {
   return {
     hasTarget: (await firestore.doc(targetPath).get()).exists,
-    status: (await report.ref.get()).get('status'),
+    status: (await reportRef.get()).get('status'),
   };
+}
+
+async function moderateReport(type, status) {
+  const report = await createReport(type, status);
+  await runModerationTask();
+  return readOutcome(report);
 }
 
 test.each(Object.keys(TARGET_FACTORIES))('removes the %s of a report with status "remove"', async (type) => {
@@ -66,4 +80,28 @@ test.each(Object.keys(TARGET_FACTORIES))('removes the %s of a report with status
 
 test.each(['open', 'closed'])('leaves the target of a report with status "%s"', async (status) => {
   expect(await moderateReport('media', status)).toEqual({ hasTarget: true, status });
+});
+
+test('the host cannot reconnect while their broadcast is being removed', async () => {
+  const { owner, target } = await createReport('broadcast', 'remove');
+  let reconnection;
+  jest.spyOn(backend.services.liveGateway, 'deleteRecording').mockImplementationOnce(async () => {
+    [reconnection] = await Promise.allSettled([
+      owner.api.live.createStreamAccess({ broadcastId: target.id }),
+    ]);
+  });
+
+  await runModerationTask();
+
+  expect(reconnection).toMatchObject({ reason: { code: 'NOT_FOUND' } });
+});
+
+test('a removal that fails does not hold back the other reports', async () => {
+  const reports = [await createReport('broadcast', 'remove'), await createReport('broadcast', 'remove')];
+  jest.spyOn(backend.services.liveGateway, 'deleteRecording').mockRejectedValueOnce(new Error('unreachable'));
+
+  await expect(runModerationTask()).rejects.toThrow();
+
+  const outcomes = await Promise.all(reports.map(readOutcome));
+  expect(outcomes.map(({ status }) => status).sort()).toEqual(['remove', 'removed']);
 });

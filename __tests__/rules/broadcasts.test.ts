@@ -11,6 +11,7 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import { getClient, getOutcome, seedDocuments } from '../support/testRules';
+import { RATE_LIMITS } from '@/domain/rateLimits';
 import { PRIVACY_LEVELS } from '@/domain/visibility/audience';
 import { canViewContent } from '@/domain/visibility/canViewContent';
 import { createViewer, NO_RELATIONSHIP } from '@/domain/visibility/relationship';
@@ -99,6 +100,21 @@ test.each([
   await seedDocuments({ ...FAN_DOCUMENTS, ...documents });
 
   expect(await addComment(getComments('viewer'))).toBe('denied');
+});
+
+test.each([
+  [RATE_LIMITS.comment.maxCount - 1, 'allowed'],
+  [RATE_LIMITS.comment.maxCount, 'denied'],
+])('after %i comments in an hour, another is %s', async (count, expected) => {
+  const { windowMs } = RATE_LIMITS.comment;
+  // The next window has the same count, since the emulator's clock can reach it during the test.
+  const counters = [1, 2].map((offset) => [
+    `accounts/viewer/rateLimits/comment_${(Math.floor(Date.now() / windowMs) + offset) * windowMs}`,
+    { count },
+  ]);
+  await seedDocuments({ ...FAN_DOCUMENTS, ...Object.fromEntries(counters) });
+
+  expect(await addComment(getComments('viewer'))).toBe(expected);
 });
 
 test('denies changing or deleting the comment of another member', async () => {

@@ -6,6 +6,7 @@ import { useAccountSummaries } from '@/hooks/audience/useAudienceQueries';
 import { useListenerQuery } from '@/hooks/queries/useListenerQuery';
 import { useServices } from '@/hooks/session/useServices';
 import { useSession } from '@/hooks/session/useSession';
+import { isUnavailableError } from '@/services/api/apiErrors';
 import {
   addLiveComment,
   createLiveCommentQueries,
@@ -39,8 +40,16 @@ export function useLiveComments(broadcastId: string): (LiveComment & { sender: A
 
 export function useAddLiveCommentMutation(broadcastId: string): UseMutationResult<void, Error, string> {
   const { firestore } = useServices();
-  const { accountId } = useSession();
+  const { accountId, api } = useSession();
   return useMutation({
-    mutationFn: (text) => addLiveComment(firestore, broadcastId, { senderId: accountId, text }),
+    mutationFn: async (text) => {
+      try {
+        await addLiveComment(firestore, broadcastId, { senderId: accountId, text });
+      } catch (error) {
+        // If the rules refused it for the rate limit, this throws the message that says when to try again.
+        if (isUnavailableError(error)) await api.live.checkCommentLimit.query();
+        throw error;
+      }
+    },
   });
 }

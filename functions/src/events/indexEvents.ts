@@ -65,8 +65,14 @@ export async function addEventEntries(
   const { docs } = await getEvents(firestore)
     .where('ownerId', '==', ownerId)
     .where('endsAtMs', '>', getCurrentTime().getTime())
+    .select()
     .get();
-  const batch = firestore.batch();
-  for (const snapshot of docs) batch.set(entries.doc(snapshot.id), createEventEntry(snapshot.data()));
-  await batch.commit();
+  if (docs.length === 0) return;
+  // The transaction keeps these times from overwriting those of a later save.
+  await firestore.runTransaction(async (transaction) => {
+    for (const snapshot of await transaction.getAll(...docs.map(({ id }) => getEvents(firestore).doc(id)))) {
+      const event = snapshot.data();
+      if (event) transaction.set(entries.doc(event.id), createEventEntry(event));
+    }
+  });
 }

@@ -110,15 +110,21 @@ export async function setRsvp(
       userMessage: 'This event isn’t taking responses.',
     });
   }
-  const rsvpRef = getRsvpRef(services.firestore, eventId, accountId);
-  if (answer)
-    await rsvpRef.set({
-      ...createEventEntry(event),
-      accountId,
-      answer,
-      ...createCreationFields(now, accountId),
-    });
-  else await rsvpRef.delete();
+  const { firestore } = services;
+  const rsvpRef = getRsvpRef(firestore, eventId, accountId);
+  // The event is read again, since the task of a save in between does not find this response.
+  await firestore.runTransaction(async (transaction) => {
+    const current = (await transaction.get(getEvents(firestore).doc(eventId))).data();
+    if (!current) throw createNotFoundError();
+    if (answer)
+      transaction.set(rsvpRef, {
+        ...createEventEntry(current),
+        accountId,
+        answer,
+        ...createCreationFields(now, accountId),
+      });
+    else transaction.delete(rsvpRef);
+  });
 }
 
 /** Deletes an account's events and responses. Counts are computed from the responses, so they follow. */

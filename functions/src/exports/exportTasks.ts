@@ -21,7 +21,7 @@ export function getReadyMediaQuery(firestore: Firestore, accountId: string): Que
   return getMediaCollection(firestore).where('ownerId', '==', accountId).where('status', '==', 'ready');
 }
 
-/** An archive ends with the item that reaches MAX_ARCHIVE_BYTES. */
+/** An archive stays within MAX_ARCHIVE_BYTES, unless it holds a single item. */
 async function readNextItems(
   firestore: Firestore,
   accountId: string,
@@ -32,9 +32,9 @@ async function readNextItems(
   const items: MediaDocument[] = [];
   let byteCount = 0;
   for (const media of docs.slice(0, MAX_ARCHIVE_ITEMS).map((snapshot) => snapshot.data())) {
-    if (byteCount >= MAX_ARCHIVE_BYTES) break;
+    byteCount += media.byteCount + (media.editedByteCount ?? 0);
+    if (items.length > 0 && byteCount > MAX_ARCHIVE_BYTES) break;
     items.push(media);
-    byteCount += media.byteCount;
   }
   return { items, hasMore: docs.length > items.length };
 }

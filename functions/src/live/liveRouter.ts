@@ -17,7 +17,7 @@ import { audienceSchema } from '@/domain/visibility/audience';
 import { AccessReader } from '@/functions/src/access/AccessReader';
 import { ApiError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure, publicProcedure } from '@/functions/src/api/trpc';
-import { countRequest } from '@/functions/src/rateLimits/countRequest';
+import { checkCommentLimit, countRequest } from '@/functions/src/rateLimits/countRequest';
 
 const broadcastInputSchema = z.object({ broadcastId: idSchema });
 const broadcastProcedure = memberProcedure.input(broadcastInputSchema);
@@ -60,6 +60,9 @@ export const liveRouter = createRouter({
   createStreamAccess: broadcastProcedure.mutation(({ ctx, input }) =>
     createStreamAccess(ctx.services, ctx.callerId, input.broadcastId),
   ),
+
+  /** A refusal by the rules gives no reason, so the app then asks whether it was the rate limit. */
+  checkCommentLimit: memberProcedure.query(({ ctx }) => checkCommentLimit(ctx.services, ctx.callerId)),
 
   /** The media server's authorisation hook. */
   authorizeStream: publicProcedure.input(streamRequestSchema).mutation(async ({ ctx, input }) => {

@@ -5,7 +5,8 @@ import { getComments } from '@/functions/src/engagement/engagementDocuments';
 import { writeCountedDocument } from '@/functions/src/engagement/writeCountedDocument';
 import { getEvents } from '@/functions/src/events/eventDocuments';
 import { deleteEvent } from '@/functions/src/events/writeEvents';
-import { purgeBroadcast } from '@/functions/src/live/writeBroadcasts';
+import { getBroadcasts } from '@/functions/src/live/broadcastDocuments';
+import { endBroadcast, purgeBroadcast } from '@/functions/src/live/writeBroadcasts';
 import { purgeMedia } from '@/functions/src/media/purgeMedia';
 import { getMessages } from '@/functions/src/messages/conversationDocuments';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
@@ -49,17 +50,27 @@ async function removeTarget(
       return event && deleteEvent(services, event);
     }
     case 'broadcast':
+      // It ends first, or the host's app would reconnect as soon as the stream is closed.
+      if ((await getBroadcasts(firestore).doc(target.id).get()).exists)
+        await endBroadcast(services, { ownerId: reportedAccountId, broadcastId: target.id });
       return purgeBroadcast(services, target.id);
   }
 }
 
 export const moderationTaskHandlers: TaskHandlers<ModerationTask> = {
-  /** Carries out the reports whose `status` a moderator has set to "remove". */
+  /** Carries out the reports whose `status` a moderator has set to "remove". One failure stops no other. */
   async removeReportedContent(services) {
     const { docs } = await services.firestore.collection('reports').where('status', '==', 'remove').get();
+    const errors: unknown[] = [];
     for (const report of docs) {
-      await removeTarget(services, report.data() as StoredReport);
-      await report.ref.update({ status: 'removed' });
+      try {
+        await removeTarget(services, report.data() as StoredReport);
+        await report.ref.update({ status: 'removed' });
+      } catch (error) {
+        errors.push(error);
+      }
     }
+    if (errors.length > 0)
+      throw new AggregateError(errors, `the removal of ${errors.length} of ${docs.length} reports failed`);
   },
 };
