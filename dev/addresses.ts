@@ -17,7 +17,7 @@ const PORT_OFFSETS = {
   liveRelay: 21,
 };
 
-export type DevPorts = Record<keyof typeof PORT_OFFSETS, number>;
+type DevPorts = Record<keyof typeof PORT_OFFSETS, number>;
 
 export interface DevAddresses {
   host: string;

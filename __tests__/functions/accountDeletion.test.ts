@@ -49,7 +49,7 @@ async function exerciseEveryFeature(actor, other, otherMediaId) {
     mediaIds: posts[2].mediaIds,
     changes: { audience: { privacy: 'private' } },
   });
-  await actor.api.media.deleteMedia({ mediaId: posts[2].mediaId });
+  await actor.api.mediaEdits.deleteSelection({ mediaIds: [posts[2].mediaId] });
   await sendMessage(backend, actor, other, { text: 'Hello', mediaId: posts[3].mediaId });
 
   await actor.api.engagement.setLike({ mediaId: otherMediaId, isLiked: true });

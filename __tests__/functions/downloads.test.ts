@@ -82,7 +82,10 @@ test.each([
       owner.api.albums.updateAlbum({ albumId, changes: { audience: { privacy: 'private' } } }),
   ],
   ['the album is deleted', ({ owner, albumId }) => owner.api.albums.deleteAlbum({ albumId })],
-  ['the item is deleted', ({ owner, mediaId }) => owner.api.media.deleteMedia({ mediaId })],
+  [
+    'the item is deleted',
+    ({ owner, mediaId }) => owner.api.mediaEdits.deleteSelection({ mediaIds: [mediaId] }),
+  ],
   ['the viewer is blocked', ({ owner, viewer }) => owner.api.blocks.blockAccount({ accountId: viewer.id })],
 ])('refuses a prepared download once %s', async (_, revokeAccess) => {
   const item = await publishAlbumItem();

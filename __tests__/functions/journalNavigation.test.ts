@@ -40,7 +40,7 @@ describe('the calendar', () => {
 
   test('omits a day whose items are deleted, unprocessed or avatars', async () => {
     const { owner } = await createAccountPair();
-    await owner.api.media.deleteMedia({ mediaId: await publishOnDate(owner, '2026-03-02') });
+    await owner.api.mediaEdits.deleteSelection({ mediaIds: [await publishOnDate(owner, '2026-03-02')] });
     await publishPost(owner, { purpose: 'avatar' });
     await uploadPost(owner);
 

@@ -61,7 +61,7 @@ test('a circle member outside the item’s audience gets nothing', async () => {
 });
 
 test.each([
-  ['deleted', ({ owner, mediaId }) => owner.api.media.deleteMedia({ mediaId })],
+  ['deleted', ({ owner, mediaId }) => owner.api.mediaEdits.deleteSelection({ mediaIds: [mediaId] })],
   [
     'made private',
     ({ owner, mediaId }) =>
@@ -85,7 +85,7 @@ test.each([
 
 test('a circle share shows its source again once it is restored', async () => {
   const { owner, member, mediaId } = await createCircleShare();
-  await owner.api.media.deleteMedia({ mediaId });
+  await owner.api.mediaEdits.deleteSelection({ mediaIds: [mediaId] });
   await member.api.timeline.listPosts({});
 
   await owner.api.mediaEdits.restoreSelection({ mediaIds: [mediaId] });
@@ -105,7 +105,7 @@ test('a repost credits the source’s owner', async () => {
 
 test('a repost of a deleted item has no source for the album’s owner, and is absent for others', async () => {
   const { owner, reposter, mediaId, albumId } = await createRepost();
-  await owner.api.media.deleteMedia({ mediaId });
+  await owner.api.mediaEdits.deleteSelection({ mediaIds: [mediaId] });
 
   expect((await reposter.api.shares.listReposts({ albumId })).items).toEqual([{ mediaId, source: null }]);
   expect((await (await createMember()).api.shares.listReposts({ albumId })).items).toEqual([]);

@@ -80,7 +80,7 @@ test('does not count a deleted item', async () => {
   const { owner, viewer } = await createFollowedPair();
   const { mediaIds } = await publishPost(owner, { files: await createJpegs(3) });
 
-  await owner.api.media.deleteMedia({ mediaId: mediaIds[0] });
+  await owner.api.mediaEdits.deleteSelection({ mediaIds: [mediaIds[0]] });
 
   expect((await viewer.api.timeline.listPosts({})).items[0].mediaCount).toBe(2);
 });
@@ -90,7 +90,7 @@ test('shows a post again when an item becomes ready after the only ready one was
   const { postId, mediaIds } = await uploadPost(owner, { files: await createJpegs(2) });
   const secondTask = backend.pendingTasks.pop();
   await backend.runDueTasks();
-  await owner.api.media.deleteMedia({ mediaId: mediaIds[0] });
+  await owner.api.mediaEdits.deleteSelection({ mediaIds: [mediaIds[0]] });
   expect(await listTimelineIds(viewer)).toEqual([]);
 
   backend.pendingTasks.push(secondTask);

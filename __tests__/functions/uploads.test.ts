@@ -213,7 +213,7 @@ test.each([
   const member = await createMember();
   const { mediaId } = await publishPost(member);
   const { originalKey } = (await readMediaDocument(mediaId)).output;
-  await member.api.media.deleteMedia({ mediaId });
+  await member.api.mediaEdits.deleteSelection({ mediaIds: [mediaId] });
 
   backend.setTime(addDays(new Date(), dayCount));
   await backend.enqueueTask({ type: 'purgeExpiredMedia' });

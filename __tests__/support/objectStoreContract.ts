@@ -170,6 +170,12 @@ export function describeObjectStoreContract(getStore) {
     expect((await fetch(url.replace(signedKey, otherKey))).status).toBe(403);
   });
 
+  test('accepts a URL signed 14 minutes ago', async () => {
+    const url = await getStore().createUploadUrl(createKey(), 10, new Date(Date.now() - 14 * 60_000));
+
+    expect((await fetch(url, { method: 'PUT', body: BODY })).status).toBe(200);
+  });
+
   test('says that a URL signed 16 minutes ago has expired', async () => {
     const url = await getStore().createUploadUrl(createKey(), 10, new Date(Date.now() - 16 * 60_000));
     const response = await fetch(url, { method: 'PUT', body: BODY });

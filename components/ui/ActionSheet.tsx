@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { useDeferredAction } from '@/hooks/ui/useDeferredAction';
 import { SPACING } from '@/lib/theme/metrics';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   /** Says what is lost. */
   message: string;

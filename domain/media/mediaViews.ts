@@ -7,8 +7,7 @@ import type { Engagement } from '@/domain/engagement/engagement';
 import type { MediaAudience, PrivacyLevel } from '@/domain/visibility/audience';
 
 /** Ordered from the smallest to the largest. */
-export const RENDITION_NAMES = ['thumbnail', 'timeline', 'display'] as const;
-export type RenditionName = (typeof RENDITION_NAMES)[number];
+export type RenditionName = 'thumbnail' | 'timeline' | 'display';
 
 /** `key` identifies the bytes and is the cache key; `url` expires. */
 export interface SignedFile {

@@ -2,8 +2,7 @@ import { MAX_MESSAGE_LENGTH } from '@/domain/limits';
 import { createTextSchema } from '@/domain/text';
 
 /** Who may start a conversation with a member. `followees` are the accounts that the member follows. */
-export const MESSAGE_POLICIES = ['everyone', 'followees', 'friends', 'nobody'] as const;
-export type MessagePolicy = (typeof MESSAGE_POLICIES)[number];
+export type MessagePolicy = 'everyone' | 'followees' | 'friends' | 'nobody';
 
 export const messageTextSchema = createTextSchema('A message', MAX_MESSAGE_LENGTH);
 

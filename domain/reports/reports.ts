@@ -15,7 +15,7 @@ export const REPORT_REASONS = {
 } as const;
 export type ReportReason = keyof typeof REPORT_REASONS;
 
-export const reportTargetSchema = z.discriminatedUnion('type', [
+const reportTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('account'), id: idSchema }),
   z.object({ type: z.literal('media'), id: idSchema }),
   z.object({ type: z.literal('comment'), id: idSchema, mediaId: idSchema }),

@@ -8,7 +8,7 @@ import { mergePendingItems } from '@/lib/journal/mergePendingItems';
 import type { UploadQueueState } from '@/stores/uploads/UploadStore';
 import type { UploadItem, UploadPost } from '@/stores/uploads/uploadRecords';
 
-export type PendingItem = UploadItem & { journalDate: string };
+type PendingItem = UploadItem & { journalDate: string };
 export type JournalItem = MediaView | PendingItem;
 
 export function isPendingItem(item: JournalItem): item is PendingItem {

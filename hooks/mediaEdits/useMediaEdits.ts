@@ -8,7 +8,7 @@ import { useSession } from '@/hooks/session/useSession';
 import { formatCount } from '@/lib/formatting/numbers';
 import { showToast } from '@/stores/toastStore';
 
-export interface MediaUpdate {
+interface MediaUpdate {
   mediaIds: string[];
   changes: MediaChanges;
   isWideningConfirmed?: boolean;

@@ -10,7 +10,7 @@ export interface PutOptions extends TransferOptions {
   range?: ByteRange;
 }
 
-export interface TransferResponse {
+interface TransferResponse {
   status: number;
   body: string;
 }

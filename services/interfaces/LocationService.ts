@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/domain/cities/cities';
 /** `cityName` is empty if the position or its city is not known. */
-export type CityResult = { status: 'granted'; cityName: string } | { status: 'refused' };
+type CityResult = { status: 'granted'; cityName: string } | { status: 'refused' };
 
 export type CoordinatesResult = { status: 'granted'; coordinates: Coordinates } | { status: 'refused' };
 

@@ -6,7 +6,7 @@ const CONNECT_TIMEOUT_MS = 15_000;
 const ENDED_STATES = ['disconnected', 'failed', 'closed'];
 
 /** The part of RTCPeerConnection that signalling uses. */
-export interface Peer {
+interface Peer {
   connectionState: string;
   createOffer(): Promise<{ sdp: string }>;
   setLocalDescription(description: { type: 'offer'; sdp: string }): Promise<void>;

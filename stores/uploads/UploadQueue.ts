@@ -5,13 +5,14 @@ import type { UploadItem, UploadItemChange } from './uploadRecords';
 import { createFailureChange, createRejectionChange, createServerStateChange } from './uploadTransitions';
 import { MAX_CONCURRENT_UPLOADS } from '@/domain/limits';
 import { getStagingKey } from '@/domain/media/storageKeys';
+import { waitForDelay } from '@/lib/async/waitForDelay';
 import { getErrorMessage } from '@/services/api/apiErrors';
 import { useConnectivityStore } from '@/stores/connectivityStore';
 import { showErrorToast } from '@/stores/toastStore';
 
 const RETRY_DELAY_MS = 2000;
 
-export interface UploadQueueOptions extends UploadServices {
+interface UploadQueueOptions extends UploadServices {
   store: UploadStore;
   /** Refetches whatever shows the account's media. */
   onMediaChange: () => Promise<void>;
@@ -89,7 +90,7 @@ export class UploadQueue {
     if (signal.aborted) return;
     if (change) await this.options.store.updateItems([item.id], change);
     // The job keeps its slot while it waits, so an outage costs at most four requests for each delay.
-    if (this.options.store.getItem(item.id)?.status === 'queued') await waitForRetry(signal);
+    if (this.options.store.getItem(item.id)?.status === 'queued') await waitForDelay(RETRY_DELAY_MS, signal);
   }
 
   /** Returns null if the transfer was interrupted. */
@@ -122,18 +123,8 @@ export class UploadQueue {
     try {
       await this.options.mediaStore.remove(getStagingKey(item.id));
     } catch {
-      return waitForRetry(signal);
+      return waitForDelay(RETRY_DELAY_MS, signal);
     }
     await this.options.store.removeItems([item], 'cancelled');
   }
-}
-
-function waitForRetry(signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, RETRY_DELAY_MS);
-    signal.addEventListener('abort', () => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }

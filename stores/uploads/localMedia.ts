@@ -55,7 +55,7 @@ export interface RefusedFile {
   message: string;
 }
 
-export interface ImportResult {
+interface ImportResult {
   imported: LocalMedia[];
   refused: RefusedFile[];
 }

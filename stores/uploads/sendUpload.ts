@@ -72,7 +72,7 @@ export async function sendUpload(
 }
 
 /** `interruption` is not the item's fault and is not counted. `rejection` is final. */
-export type UploadErrorKind = 'interruption' | 'failure' | 'rejection';
+type UploadErrorKind = 'interruption' | 'failure' | 'rejection';
 
 export async function classifyUploadError(api: ApiClient, error: unknown): Promise<UploadErrorKind> {
   const code = getApiErrorCode(error);

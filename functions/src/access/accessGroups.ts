@@ -3,7 +3,7 @@ import type { AccessReader } from './AccessReader';
 import type { MediaAudience } from '@/domain/visibility/audience';
 
 /** The listed items of a post that have the same audience and album, and so the same viewers. */
-export interface AccessGroup {
+interface AccessGroup {
   audience: MediaAudience;
   albumId: string | null;
   mediaCount: number;

@@ -5,6 +5,7 @@ import { createMediaEntries, createRecordEntries } from './exportEntries';
 import { writeArchive } from './writeArchive';
 import { EXPORT_RETENTION_DAYS, MAX_ARCHIVE_BYTES, MAX_ARCHIVE_ITEMS } from '@/domain/limits';
 import { getMediaCollection, type MediaDocument } from '@/functions/src/media/mediaDocuments';
+import { isBeingPurged } from '@/functions/src/media/purgeMarker';
 import { enqueueNotification } from '@/functions/src/notifications/notificationTasks';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 import type { TaskHandlers } from '@/functions/src/tasks/TaskHandlers';
@@ -50,8 +51,7 @@ async function addArchive(
   const archiveNumber = document.archives.length + 1;
   const fileName = `dayroll-${archiveNumber}.zip`;
   const key = getExportPrefix(document.exportId) + fileName;
-  // An item with `deletedAt` 0 is being purged, and may have lost its files.
-  const keptItems = items.filter(({ deletedAt }) => deletedAt?.toMillis() !== 0);
+  const keptItems = items.filter((media) => !isBeingPurged(media));
   const byteCount = await writeArchive(objectStore, key, [
     ...(await createMediaEntries(objectStore, keptItems, `captions-${archiveNumber}.json`)),
     ...(hasMore ? [] : createRecordEntries(firestore, accountId)),

@@ -18,9 +18,6 @@ import { AccessReader } from '@/functions/src/access/AccessReader';
 import { createProfileReader } from '@/functions/src/access/createProfileReader';
 import { createNotFoundError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
-import { deleteMedia } from '@/functions/src/mediaEdits/deletedMedia';
-
-const mediaInputSchema = z.object({ mediaId: idSchema });
 
 export const mediaRouter = createRouter({
   listMedia: memberProcedure
@@ -45,7 +42,7 @@ export const mediaRouter = createRouter({
     )
     .query(async ({ ctx, input }) => listJournalDates(await createProfileReader(ctx, input.viewAs), input)),
 
-  getMedia: memberProcedure.input(mediaInputSchema).query(async ({ ctx, input }) => {
+  getMedia: memberProcedure.input(z.object({ mediaId: idSchema })).query(async ({ ctx, input }) => {
     const result = await readMediaWithOwner(new AccessReader(ctx.services, ctx.callerId), input.mediaId);
     if (!result) throw createNotFoundError();
     return result;
@@ -62,8 +59,4 @@ export const mediaRouter = createRouter({
       if (!isRendition && media.ownerDetails?.originalKey !== key) throw createNotFoundError();
       return signFile(services, key);
     }),
-
-  deleteMedia: memberProcedure
-    .input(mediaInputSchema)
-    .mutation(({ ctx, input }) => deleteMedia(ctx.services, ctx.callerId, [input.mediaId])),
 });

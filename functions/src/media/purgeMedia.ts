@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns';
-import { Timestamp } from 'firebase-admin/firestore';
 import { getMediaCollection } from './mediaDocuments';
+import { isBeingPurged, markForPurge } from './purgeMarker';
 import { writeMedia } from './writeMedia';
 import { DELETED_MEDIA_RETENTION_DAYS, IDLE_UPLOAD_RETENTION_DAYS } from '@/domain/limits';
 import { getMediaPrefix, getStagingKey, getStagingPrefix } from '@/domain/media/storageKeys';
@@ -10,9 +10,7 @@ const PURGE_BATCH_SIZE = 100;
 
 /** Removes an item for good. The record goes last, so an interrupted purge is found and repeated. */
 export async function purgeMedia({ firestore, objectStore }: ServerServices, mediaId: string): Promise<void> {
-  const media = await writeMedia(firestore, mediaId, (current) =>
-    current ? { ...current, deletedAt: Timestamp.fromMillis(0) } : null,
-  );
+  const media = await writeMedia(firestore, mediaId, (current) => (current ? markForPurge(current) : null));
   if (media?.multipartUploadId)
     await objectStore.abortMultipartUpload(getStagingKey(mediaId), media.multipartUploadId);
   await objectStore.deletePrefix(getStagingPrefix(mediaId));
@@ -40,11 +38,9 @@ export async function purgeIdleUploads(services: ServerServices): Promise<void> 
   for (const snapshot of docs) {
     // The upload can resume between the query and this transaction, and must then be left alone.
     const media = await writeMedia(services.firestore, snapshot.id, (current) =>
-      current?.statusChangedAt.isEqual(snapshot.data().statusChangedAt)
-        ? { ...current, deletedAt: Timestamp.fromMillis(0) }
-        : null,
+      current?.statusChangedAt.isEqual(snapshot.data().statusChangedAt) ? markForPurge(current) : null,
     );
-    if (media?.deletedAt?.toMillis() === 0) await purgeMedia(services, snapshot.id);
+    if (media && isBeingPurged(media)) await purgeMedia(services, snapshot.id);
   }
   if (docs.length === PURGE_BATCH_SIZE)
     await services.taskScheduler.enqueueTask({ type: 'purgeIdleUploads' });

@@ -12,7 +12,7 @@ import { renderRecording } from '@/functions/src/rendering/renderRecording';
 import { withTemporaryDirectory } from '@/functions/src/rendering/withTemporaryDirectory';
 import type { ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
 
-export interface RenderJob {
+interface RenderJob {
   objectStore: ObjectStore;
   media: MediaDocument;
   sourceKeys: SourceKeys;

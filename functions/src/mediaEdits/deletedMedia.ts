@@ -8,13 +8,14 @@ import { AccessReader } from '@/functions/src/access/AccessReader';
 import { createNotFoundError } from '@/functions/src/api/errors';
 import { getMediaCollection, type MediaDocument } from '@/functions/src/media/mediaDocuments';
 import { createMediaView } from '@/functions/src/media/mediaViews';
+import { markForPurge } from '@/functions/src/media/purgeMarker';
 import { enqueueFanOut, writeMediaBatch } from '@/functions/src/media/writeMediaBatch';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
 /** The deletion time in milliseconds, then the item's `sortKey`. */
 export const DELETED_CURSOR_PATTERN = /^(\d{1,14})_(.{1,400})$/;
 
-/** Items deleted before this time are past restoring. So are purges and cancelled uploads, dated at the epoch. */
+/** Items deleted before this time are past restoring. So are those that are being purged. */
 function getRetentionStart({ getCurrentTime }: ServerServices): Date {
   return subDays(getCurrentTime(), DELETED_MEDIA_RETENTION_DAYS);
 }
@@ -56,7 +57,7 @@ export async function purgeDeletedMedia(
 ): Promise<void> {
   await readOwnSelection(services.firestore, ownerId, mediaIds);
   const items = await writeMediaBatch(services.firestore, mediaIds, (media) =>
-    media.deletedAt ? { ...media, deletedAt: Timestamp.fromMillis(0) } : null,
+    media.deletedAt ? markForPurge(media) : null,
   );
   for (const { id, deletedAt } of items) {
     if (deletedAt) await services.taskScheduler.enqueueTask({ type: 'purgeMedia', mediaId: id });

@@ -18,7 +18,7 @@ const TAGS = {
 /** The photometric interpretations "colour filter array" and "linear raw". */
 const SENSOR_INTERPRETATIONS = [32803, 34892];
 
-export interface RawPreview {
+interface RawPreview {
   format: string;
   /** A JPEG with the RAW file's orientation. */
   image: Buffer;

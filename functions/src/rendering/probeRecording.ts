@@ -52,7 +52,7 @@ export interface AudioStream {
   channelCount: number;
 }
 
-export interface RecordingProbe {
+interface RecordingProbe {
   /** The usual file extension. */
   format: string;
   /** 0 if the container does not state it. */

@@ -34,7 +34,7 @@ export interface RenderedImage {
   height: number;
 }
 
-export interface RenderedPhoto {
+interface RenderedPhoto {
   originalFormat: string;
   width: number;
   height: number;

@@ -13,7 +13,7 @@ import { getByteCountRejection } from '@/domain/media/mediaFailures';
 const MAX_LOST_DURATION_SEC = 2.5;
 const POSTER_CANDIDATE_COUNT = 12;
 
-export interface RenderedRecording {
+interface RenderedRecording {
   kind: 'video' | 'audio';
   originalFormat: string;
   width: number;

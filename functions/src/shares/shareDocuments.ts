@@ -3,7 +3,7 @@ import type { CreationFields } from '@/functions/src/firestore/createCreationFie
 import { getCollection } from '@/functions/src/firestore/getCollection';
 
 /** A link in `ownerId`'s album to an item of `sourceOwnerId`. It grants nothing. */
-export interface RepostDocument extends CreationFields {
+interface RepostDocument extends CreationFields {
   ownerId: string;
   albumId: string;
   mediaId: string;

@@ -11,6 +11,7 @@ import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
 import { getMediaCollection, type MediaDocument } from '@/functions/src/media/mediaDocuments';
 import { enqueueProcessing } from '@/functions/src/media/processingAttempts';
+import { markForPurge } from '@/functions/src/media/purgeMarker';
 import { requireOwnMedia, writeMedia } from '@/functions/src/media/writeMedia';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
@@ -87,7 +88,7 @@ export const uploadsRouter = createRouter({
     .input(mediaInputSchema)
     .mutation(async ({ ctx: { services, callerId }, input: { mediaId } }) => {
       const media = await writeMedia(services.firestore, mediaId, (current) =>
-        current?.ownerId === callerId ? { ...current, deletedAt: Timestamp.fromMillis(0) } : null,
+        current?.ownerId === callerId ? markForPurge(current) : null,
       );
       if (media?.ownerId === callerId)
         await services.taskScheduler.enqueueTask({ type: 'purgeMedia', mediaId });
