@@ -30,6 +30,7 @@ test('a fan finds an event and changes their answer', async ({ page, backend }) 
   const [host, follower] = [await createMember(backend), await createMember(backend)];
   await follower.api.follows.followAccount({ accountId: host.id });
   const target = await saveEvent(host);
+  await backend.runDueTasks();
   await signIn(page, follower);
   await openTab(page, 'Events');
   await getButton(page, /^Opening, /).click();

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { expect, getButton, getField, signIn, test } from '@/__tests__/support/browserTest';
 import { createJpeg } from '@/__tests__/support/images';
+import { createUnavailableShare } from '@/__tests__/support/shareFixtures';
 import { createMember, publishPost } from '@/dev/backend/members';
 
 async function readMaxBrightness(image, left, top) {
@@ -113,4 +114,12 @@ test('an album that holds only a repost is not called empty', async ({ page, bac
   await expect(page.getByText(`by ${owner.handle}`)).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await expect(page.getByText('This album is empty')).toHaveCount(0);
+});
+
+test('a circle share of a deleted item says that it is no longer available', async ({ page, backend }) => {
+  const member = await createUnavailableShare(backend, await createMember(backend), await createJpeg());
+
+  await signIn(page, member);
+
+  await expect(page.getByText('This post is no longer available')).toBeVisible();
 });

@@ -1,5 +1,7 @@
 import { expect, getButton, signIn, test } from '@/__tests__/support/browserTest';
+import { createAudio } from '@/__tests__/support/recordings';
 import { breakProcedure, captureScreen, preparePhone } from '@/__tests__/support/screenshots';
+import { createMember, publishPost } from '@/dev/backend/members';
 
 test('client downloads', async ({ page }) => {
   await preparePhone(page);
@@ -29,4 +31,25 @@ test('client downloads', async ({ page }) => {
   await getButton(page, 'More').last().click();
   await getButton(page, 'Save to library').click();
   await captureScreen(page, 'downloads/saving');
+});
+
+test('an audio download', async ({ page, backend }) => {
+  const owner = await createMember(backend);
+  const { albumId } = await owner.api.albums.createAlbum({
+    title: 'Interviews',
+    audience: { privacy: 'public' },
+    isDownloadEnabled: true,
+  });
+  const { mediaIds } = await publishPost(backend, owner, {
+    kind: 'audio',
+    files: [await createAudio()],
+    albumId,
+  });
+  await preparePhone(page);
+  await signIn(page, { handle: 'inkwell' });
+  await page.goto(`/media/${mediaIds[0]}`);
+  await getButton(page, 'More').click();
+  await getButton(page, 'Save to a folder').click();
+  await expect(page.getByText('1 of 1 saved')).toBeVisible();
+  await captureScreen(page, 'downloads/audio');
 });

@@ -22,7 +22,7 @@ export function DownloadAlbumButton({
       <ConfirmSheet
         {...confirmation}
         title="Save this album?"
-        message="Its photos and videos are added to your library. Keep Dayroll open until they are saved."
+        message="Its photos and videos are added to your library, and any audio to a folder that you choose. Keep Dayroll open until they are saved."
         confirmLabel="Save to library"
         confirmVariant="primary"
         onConfirm={() => download.startDownload({ ownerId: album.ownerId, albumId: album.id, viewAs })}

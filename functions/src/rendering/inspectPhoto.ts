@@ -6,6 +6,9 @@ import { hasTiffSignature } from './readTiffDirectories';
 import { MAX_PHOTO_PIXELS } from '@/domain/limits';
 import { getByteCountRejection } from '@/domain/media/mediaFailures';
 
+// Renditions have no gain map. The plain JPEG loader gives the same pixels of an Ultra HDR photo, in 10% less time.
+sharp.block({ operation: ['VipsForeignLoadUhdr'] });
+
 const PHOTO_EXTENSIONS = ['jpg', 'jpeg', 'png', 'webp', 'gif'];
 export const SIGNATURE_BYTE_COUNT = 64;
 
