@@ -143,3 +143,14 @@ test('reports a failed rendering until a retry is requested', async () => {
 
   expect(await prepareDownload()).toMatchObject({ status: 'ready' });
 });
+
+test('a download that is rendered while its item is deleted is ready once the item is restored', async () => {
+  const { owner, mediaId, prepareDownload } = await publishAlbumItem();
+  await prepareDownload();
+  await owner.api.mediaEdits.deleteSelection({ mediaIds: [mediaId] });
+  await backend.runDueTasks();
+
+  await owner.api.mediaEdits.restoreSelection({ mediaIds: [mediaId] });
+
+  expect((await prepareDownload()).status).toBe('ready');
+});

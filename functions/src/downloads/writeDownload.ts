@@ -1,4 +1,5 @@
 import type { MediaOutput, StoredDownload } from '@/functions/src/media/mediaDocuments';
+import { isBeingPurged } from '@/functions/src/media/purgeMarker';
 import { writeMedia } from '@/functions/src/media/writeMedia';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 
@@ -13,7 +14,7 @@ export async function writeDownload(
   download: StoredDownload,
 ): Promise<StoredDownload | undefined> {
   const media = await writeMedia(firestore, mediaId, (current) => {
-    if (!current?.output || current.deletedAt || current.rerenderRequestedAt) return null;
+    if (!current?.output || isBeingPurged(current) || current.rerenderRequestedAt) return null;
     const { output } = current;
     const isCurrent =
       !output.isWithheld && output.renditions.display.key === sourceOutput.renditions.display.key;
