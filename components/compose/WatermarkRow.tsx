@@ -4,5 +4,5 @@ import { useDraftWatermark } from '@/hooks/compose/useDraftWatermark';
 
 export function WatermarkRow(): ReactElement {
   const { isOn, text, setOn } = useDraftWatermark();
-  return <ToggleRow icon="water-outline" label="Watermark" value={text} isOn={isOn} onChange={setOn} />;
+  return <ToggleRow icon="water-outline" label="Watermark" description={text} isOn={isOn} onChange={setOn} />;
 }

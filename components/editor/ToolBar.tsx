@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { EDITOR_TOOLS, type EditorTool } from './editorTools';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/lib/theme/metrics';
+
+/** In a narrower window the tools are spaced so that the edge cuts one, which shows that the bar scrolls. */
+const MIN_UNSPACED_WIDTH = 340;
 
 export function ToolBar({
   tool,
@@ -13,6 +16,7 @@ export function ToolBar({
   tool: EditorTool;
   onChange: (tool: EditorTool) => void;
 }): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_UNSPACED_WIDTH;
   return (
     <ScrollView
       horizontal
@@ -20,7 +24,7 @@ export function ToolBar({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
-      contentContainerStyle={styles.tools}
+      contentContainerStyle={[styles.tools, isNarrow && styles.spacedTools]}
     >
       {EDITOR_TOOLS.map((option) => {
         const color = option === tool ? 'accentText' : 'textSecondary';
@@ -47,6 +51,7 @@ export function ToolBar({
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, marginTop: SPACING.md },
   tools: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: SPACING.xs },
+  spacedTools: { gap: SPACING.xs },
   tool: {
     minWidth: SIZES.touchTarget,
     paddingHorizontal: SPACING.xs,

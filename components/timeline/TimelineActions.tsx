@@ -6,7 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useUnreadConversationCount } from '@/hooks/messages/useInbox';
 import { useUnreadNotificationCount } from '@/hooks/notifications/useNotifications';
-import { SPACING } from '@/lib/theme/metrics';
+import { SIZES, SPACING } from '@/lib/theme/metrics';
 
 function BadgedButton({
   icon,
@@ -47,4 +47,6 @@ export function TimelineActions(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ badge: { position: 'absolute', top: SPACING.xs, left: SPACING.xl } });
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: SPACING.xs, left: SIZES.touchTarget / 2 },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -7,6 +7,9 @@ import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { RADII, SPACING } from '@/lib/theme/metrics';
 
 const ICON_CIRCLE_SIZE = 104;
+const COMPACT_ICON_CIRCLE_SIZE = 56;
+/** In a shorter window, the full icon would push the action out of sight. */
+const MIN_FULL_WINDOW_HEIGHT = 700;
 const MAX_TEXT_WIDTH = 300;
 
 interface EmptyStateProps {
@@ -20,12 +23,13 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_FULL_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size="xl" color="accentText" />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
+        <Icon name={icon} size={isCompact ? 'lg' : 'xl'} color="accentText" />
       </View>
-      <Text role="heading" variant="title" isCentered style={styles.text}>
+      <Text role="heading" variant={isCompact ? 'heading' : 'title'} isCentered style={styles.text}>
         {title}
       </Text>
       <Text color="textSecondary" isCentered style={styles.text}>
@@ -46,6 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.xxl,
     gap: SPACING.sm,
   },
+  compactContainer: { paddingVertical: SPACING.lg },
   iconCircle: {
     width: ICON_CIRCLE_SIZE,
     height: ICON_CIRCLE_SIZE,
@@ -55,6 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.accentSurface,
   },
+  compactIconCircle: { width: COMPACT_ICON_CIRCLE_SIZE, height: COMPACT_ICON_CIRCLE_SIZE, marginBottom: 0 },
   text: { width: '100%', maxWidth: MAX_TEXT_WIDTH },
   content: { alignSelf: 'stretch', marginTop: SPACING.lg },
   action: { minWidth: 190, marginTop: SPACING.lg },

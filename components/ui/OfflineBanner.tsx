@@ -8,7 +8,7 @@ import { SPACING } from '@/lib/theme/metrics';
 
 /** Renders nothing while online. */
 export function OfflineBanner({
-  detail = 'Showing what’s saved on this phone',
+  detail = 'Showing what’s saved',
   isStale,
 }: {
   detail?: string;

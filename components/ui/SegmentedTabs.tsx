@@ -45,7 +45,9 @@ export function SegmentedTabs<Value extends string>({
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
   tab: {
-    flex: 1,
+    // Tabs share the spare width, so a long label has as much space around it as a short one.
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -115,6 +115,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+    // In the dark theme the scrim alone does not set the panel apart.
+    boxShadow: `0 -1px 0 ${colors.border}`,
     backgroundColor: colors.background,
   },
   tallPanel: { height: '88%' },

@@ -56,7 +56,7 @@ export function ViewerOverlay({
       </LinearGradient>
       <LinearGradient
         colors={[transparent, mediaOverlay, mediaBackground]}
-        locations={[0, 0.1, 0.7]}
+        locations={[0, 0.1, 0.45]}
         style={[styles.details, { paddingBottom: insets.bottom + SPACING.xs }]}
       >
         <RenderStateNotice media={media} />
