@@ -4,6 +4,8 @@ import { DarkSurface } from '@/components/ui/DarkSurface';
 import { MediaPager } from '@/components/viewer/MediaPager';
 import { ViewerFallback } from '@/components/viewer/ViewerFallback';
 import { useMediaListQuery } from '@/hooks/media/useMediaQueries';
+import { getMediaPages, useMediaWindow } from '@/hooks/media/useMediaWindow';
+import { findPageIndex, isLoadedMedia } from '@/lib/media/pageEviction';
 import { isUnavailableError } from '@/services/api/apiErrors';
 
 /** The next page loads when this few items are left. */
@@ -11,19 +13,17 @@ const PRELOAD_DISTANCE = 5;
 
 export function ViewerScreen({ navigation, route }: MemberScreenProps<'Viewer'>): ReactElement {
   const { owner, filter, mediaId, previewMedia } = route.params;
-  const { query, items: loadedItems, loadNextPage } = useMediaListQuery(filter);
-  const items = query.data || isUnavailableError(query.error) ? loadedItems : (previewMedia ?? loadedItems);
+  const mediaQuery = useMediaListQuery(filter);
+  const { query, loadNextPage } = mediaQuery;
+  const [selectedId, setSelectedId] = useState(mediaId);
+  const visiblePageIndex = findPageIndex(getMediaPages(mediaQuery), selectedId);
+  const entries = useMediaWindow({ filter, mediaQuery, visiblePageIndex, canEvict: false });
+  const items = query.data || isUnavailableError(query.error) ? entries : (previewMedia ?? entries);
 
   // The id follows the item when the list changes. The index takes over when the item is gone.
-  const [selection, setSelection] = useState({
-    mediaId,
-    index: Math.max(
-      items.findIndex(({ id }) => id === mediaId),
-      0,
-    ),
-  });
-  const foundIndex = items.findIndex(({ id }) => id === selection.mediaId);
-  const index = foundIndex === -1 ? Math.min(selection.index, items.length - 1) : foundIndex;
+  const foundIndex = items.findIndex(({ id }) => id === selectedId);
+  const [selectedIndex, setSelectedIndex] = useState(Math.max(foundIndex, 0));
+  const index = foundIndex === -1 ? Math.min(selectedIndex, items.length - 1) : foundIndex;
   const media = items[index];
 
   const isNearEnd = items.length - index <= PRELOAD_DISTANCE;
@@ -39,16 +39,17 @@ export function ViewerScreen({ navigation, route }: MemberScreenProps<'Viewer'>)
 
   return (
     <DarkSurface>
-      {media ? (
+      {media && isLoadedMedia(media) ? (
         <MediaPager
           items={items}
           index={index}
           media={media}
           owner={owner}
           hasMoreItems={query.hasNextPage}
-          onIndexChange={(nextIndex) =>
-            setSelection({ mediaId: items[nextIndex]?.id ?? '', index: nextIndex })
-          }
+          onIndexChange={(nextIndex) => {
+            setSelectedId(items[nextIndex]?.id ?? '');
+            setSelectedIndex(nextIndex);
+          }}
           onClose={() => navigation.goBack()}
         />
       ) : (

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { AlbumView } from '@/domain/albums/albumViews';
 import { useSetCoverMutation } from '@/hooks/albums/useAlbumMutations';
-import { useMediaListQuery } from '@/hooks/media/useMediaQueries';
+import { useCoverChoicesQuery } from '@/hooks/media/useMediaQueries';
 import { SPACING } from '@/lib/theme/metrics';
 
 interface CoverPickerSheetProps {
@@ -17,7 +17,7 @@ interface CoverPickerSheetProps {
 }
 
 export function CoverPickerSheet({ album, ...sheet }: CoverPickerSheetProps): ReactElement {
-  const mediaQuery = useMediaListQuery({ ownerId: album.ownerId, albumId: album.id });
+  const mediaQuery = useCoverChoicesQuery({ ownerId: album.ownerId, albumId: album.id });
   const coverMutation = useSetCoverMutation();
 
   function selectCover(mediaId: string): void {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DayHeading } from './DayHeading';
 import { JournalEmptyState } from './JournalEmptyState';
@@ -11,13 +11,19 @@ import { MediaTile } from '@/components/media/MediaTile';
 import { JournalSelectionBar } from '@/components/mediaEdits/JournalSelectionBar';
 import type { ProfileTabProps } from '@/components/profile/ProfileTabProps';
 import { PagedList } from '@/components/ui/PagedList';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import type { JournalCriteria } from '@/domain/journal/journalCriteria';
 import { isPendingItem, useJournalItems, type JournalItem } from '@/hooks/journal/useJournalItems';
 import { useMediaListQuery } from '@/hooks/media/useMediaQueries';
+import { getMediaPages, useMediaWindow } from '@/hooks/media/useMediaWindow';
 import { useMediaSelection } from '@/hooks/mediaEdits/useMediaSelection';
 import { useSession } from '@/hooks/session/useSession';
 import { createJournalRows } from '@/lib/journal/journalRows';
 import type { Dimensions } from '@/lib/layout/dimensions';
+import { findPageIndex, isLoadedMedia } from '@/lib/media/pageEviction';
+
+/** The default waits for scrolling to settle, and pages would be evicted while they are in view. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 interface JournalListProps extends ProfileTabProps {
   albumId?: string;
@@ -52,15 +58,27 @@ export function JournalList({
   const hasCriteria = Object.values(criteria).some(Boolean);
   const mediaQuery = useMediaListQuery(filter);
   const selection = useMediaSelection(mediaQuery.items);
-  const items = useJournalItems(mediaQuery.items, isOwner && !hasCriteria, albumId);
+  const [visiblePageIndex, setVisiblePageIndex] = useState(0);
+  // A selection holds loaded items only.
+  const entries = useMediaWindow({ filter, mediaQuery, visiblePageIndex, canEvict: !selection.isActive });
+  const items = useJournalItems(entries, isOwner && !hasCriteria, albumId);
   const { hasNextPage } = mediaQuery.query;
   const rows = useMemo(() => createJournalRows(items, width, hasNextPage), [items, width, hasNextPage]);
   const canSelect = isOwner || isDownloadEnabled;
   const SelectionActions = isOwner ? JournalSelectionBar : DownloadSelectionBar;
   const canStartSelection = canSelect && !selection.isActive;
 
+  /** A media row's key is the id of its first item. */
+  function trackVisiblePage({ viewableItems }: { viewableItems: { key: string }[] }): void {
+    for (const { key } of viewableItems) {
+      const pageIndex = findPageIndex(getMediaPages(mediaQuery), key);
+      if (pageIndex !== -1) return setVisiblePageIndex(pageIndex);
+    }
+  }
+
   function renderTile(item: JournalItem, size: Dimensions): ReactElement {
     if (isPendingItem(item)) return <PendingTile itemId={item.id} {...size} />;
+    if (!isLoadedMedia(item)) return <SkeletonBlock {...size} />;
     const toggleItem = (): void => selection.toggleItem(item.id);
     const openViewer = (): void => navigation.navigate('Viewer', { owner, filter, mediaId: item.id });
     return (
@@ -87,6 +105,8 @@ export function JournalList({
         }
         onRefresh={onRefresh}
         keyExtractor={(row) => row.key}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={trackVisiblePage}
         getItemType={(row) => row.type}
         renderItem={({ item: row, index }) =>
           row.type === 'day' ? (

@@ -11,7 +11,7 @@ import { SPACING } from '@/lib/theme/metrics';
 
 interface PagedListProps<Row> extends Pick<
   FlashListProps<Row>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'onViewableItemsChanged' | 'viewabilityConfig'
 > {
   pagedQuery: PagedQuery<unknown>;
   rows: Row[];

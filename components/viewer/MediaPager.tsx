@@ -13,10 +13,11 @@ import { useViewerGestures } from '@/hooks/viewer/useViewerGestures';
 import { formatNumber } from '@/lib/formatting/numbers';
 import { fitInside } from '@/lib/layout/dimensions';
 import { getMediaLabel } from '@/lib/media/mediaLabels';
+import { isLoadedMedia, type MediaEntry } from '@/lib/media/pageEviction';
 import { MIN_ZOOM } from '@/lib/viewer/zoomGeometry';
 
 interface MediaPagerProps {
-  items: MediaView[];
+  items: MediaEntry[];
   index: number;
   media: MediaView;
   owner: AccountSummary;
@@ -86,17 +87,22 @@ export function MediaPager({
           onAccessibilityAction={handleAccessibilityAction}
           style={styles.pager}
         >
-          {items.slice(firstMountedIndex, index + 2).map((item, offset) => (
-            <ViewerPage
-              key={item.id}
-              media={item}
-              index={firstMountedIndex + offset}
-              isCurrent={item === media}
-              frame={frame}
-              motion={motion}
-              playback={item === media ? playback : null}
-            />
-          ))}
+          {items
+            .slice(firstMountedIndex, index + 2)
+            .map(
+              (item, offset) =>
+                isLoadedMedia(item) && (
+                  <ViewerPage
+                    key={item.id}
+                    media={item}
+                    index={firstMountedIndex + offset}
+                    isCurrent={item === media}
+                    frame={frame}
+                    motion={motion}
+                    playback={item === media ? playback : null}
+                  />
+                ),
+            )}
         </View>
       </GestureDetector>
       {isOverlayShown && (

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useTodayDate } from './useTodayDate';
-import type { MediaView } from '@/domain/media/mediaViews';
 import { useSession } from '@/hooks/session/useSession';
 import { useUploadState } from '@/hooks/uploads/useUploadState';
 import { mergePendingItems } from '@/lib/journal/mergePendingItems';
+import type { MediaEntry } from '@/lib/media/pageEviction';
 import type { UploadQueueState } from '@/stores/uploads/UploadStore';
 import type { UploadItem, UploadPost } from '@/stores/uploads/uploadRecords';
 
 type PendingItem = UploadItem & { journalDate: string };
-export type JournalItem = MediaView | PendingItem;
+export type JournalItem = MediaEntry | PendingItem;
 
 export function isPendingItem(item: JournalItem): item is PendingItem {
   return 'fileName' in item;
@@ -30,7 +30,7 @@ function listPendingIds({ items, posts }: UploadQueueState, albumId: string | un
  * The result does not change with an upload's status or progress, which its tile follows itself.
  */
 export function useJournalItems(
-  media: MediaView[],
+  media: MediaEntry[],
   shouldIncludePending: boolean,
   albumId?: string,
 ): JournalItem[] {

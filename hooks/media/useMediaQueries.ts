@@ -15,6 +15,17 @@ export function useMediaListQuery(filter: MediaFilter): PagedQuery<MediaView> {
   );
 }
 
+/** Has a cache entry of its own, since the album's list evicts pages from the shared one. */
+export function useCoverChoicesQuery(filter: MediaFilter): PagedQuery<MediaView> {
+  const { api, trpc } = useSession();
+  return usePagedQuery({
+    ...PAGE_OPTIONS,
+    queryKey: [...trpc.media.listMedia.pathKey(), 'coverChoices', filter],
+    queryFn: ({ pageParam }) => api.media.listMedia.query({ ...filter, cursor: pageParam }),
+    initialPageParam: null as string | null,
+  });
+}
+
 export function useMediaQuery(mediaId: string): UseQueryResult<ApiOutputs['media']['getMedia'], unknown> {
   return useQuery(useSession().trpc.media.getMedia.queryOptions({ mediaId }));
 }

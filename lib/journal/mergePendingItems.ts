@@ -1,4 +1,5 @@
 import type { MediaView } from '@/domain/media/mediaViews';
+import { isLoadedMedia, type MediaEntry } from '@/lib/media/pageEviction';
 
 interface PositionedItem {
   id: string;
@@ -12,12 +13,12 @@ interface PositionedItem {
  */
 export function mergePendingItems<Pending extends PositionedItem>(
   pendingItems: Pending[],
-  media: MediaView[],
+  media: MediaEntry[],
   journalDate: string,
-): (Pending | MediaView)[] {
+): (Pending | MediaEntry)[] {
   const postIds = [...new Set(pendingItems.map(({ postId }) => postId))];
-  const isMerged = (item: MediaView): boolean =>
-    item.journalDate === journalDate && postIds.includes(item.postId);
+  const isMerged = (item: MediaEntry): item is MediaView =>
+    isLoadedMedia(item) && item.journalDate === journalDate && postIds.includes(item.postId);
   const getSelectionIndex = (item: Pending | MediaView): number =>
     'selectionIndex' in item ? item.selectionIndex : (item.ownerDetails?.selectionIndex ?? 0);
   const readyIds = new Set(media.map(({ id }) => id));
