@@ -61,6 +61,8 @@ export function PagedList<Row>({
       <ScrollView
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
+        // A hardware keyboard can then scroll a state that has no control.
+        tabIndex={0}
         contentContainerStyle={styles.placeholder}
       >
         {header}
