@@ -2,7 +2,7 @@ import { getFileRoleFromKey, getMediaIdFromKey } from '@/domain/media/storageKey
 import { listUploadParts } from '@/domain/media/uploadParts';
 import type { ApiClient } from '@/services/api/createApiClient';
 import type { FileUploader, PutOptions, TransferOptions } from '@/services/interfaces/FileUploader';
-import { ExpiredUrlError, type MediaStore } from '@/services/interfaces/MediaStore';
+import { ExpiredUrlError, type MediaStore, type PutOriginalOptions } from '@/services/interfaces/MediaStore';
 
 /** Transfers files directly to the object store, with URLs that the API signs. */
 export class HttpMediaStore implements MediaStore {
@@ -15,12 +15,10 @@ export class HttpMediaStore implements MediaStore {
     uri: string,
     key: string,
     onProgress: (sentByteCount: number) => void,
-    signal?: AbortSignal,
+    { signal, signedUrl }: PutOriginalOptions = {},
   ): Promise<void> {
-    const { url } = await this.api.uploads.createUploadUrl.mutate(
-      { mediaId: getMediaIdFromKey(key), fileRole: getFileRoleFromKey(key) },
-      { signal },
-    );
+    const file = { mediaId: getMediaIdFromKey(key), fileRole: getFileRoleFromKey(key) };
+    const url = signedUrl ?? (await this.api.uploads.createUploadUrl.mutate(file, { signal })).url;
     await this.sendBytes(uri, key, url, { onProgress, signal });
   }
 

@@ -1,12 +1,18 @@
 import type { TransferOptions } from './FileUploader';
 
+export interface PutOriginalOptions {
+  signal?: AbortSignal;
+  /** A URL that the API has already signed for the key. It saves a request. */
+  signedUrl?: string;
+}
+
 export interface MediaStore {
   /** Sends the file byte for byte to the staging key of an upload record. */
   putOriginal(
     uri: string,
     key: string,
     onProgress: (sentByteCount: number) => void,
-    signal?: AbortSignal,
+    options?: PutOriginalOptions,
   ): Promise<void>;
   /** Like `putOriginal`, and skips the parts that an earlier call has finished. */
   putOriginalInParts(uri: string, key: string, byteCount: number, options: TransferOptions): Promise<void>;

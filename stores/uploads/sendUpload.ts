@@ -25,19 +25,20 @@ export function requireFileUri(fileStore: LocalFileStore, fileName: string): str
 async function sendFiles(
   { mediaStore, fileStore }: UploadServices,
   { id, kind, fileName, byteCount, edit }: UploadItem,
+  signedUrl: string | undefined,
   { onProgress, signal }: TransferOptions,
 ): Promise<void> {
   const uri = requireFileUri(fileStore, fileName);
   if (isRecordingKind(kind) && byteCount > UPLOAD_PART_BYTES)
     return mediaStore.putOriginalInParts(uri, getStagingKey(id), byteCount, { onProgress, signal });
 
-  await mediaStore.putOriginal(uri, getStagingKey(id), onProgress, signal);
+  await mediaStore.putOriginal(uri, getStagingKey(id), onProgress, { signal, signedUrl });
   if (!edit) return;
   await mediaStore.putOriginal(
     requireFileUri(fileStore, edit.fileName),
     getStagingKey(id, 'edited'),
     (sentByteCount) => onProgress(byteCount + sentByteCount),
-    signal,
+    { signal },
   );
 }
 
@@ -49,7 +50,7 @@ export async function sendUpload(
   options: TransferOptions,
 ): Promise<UploadState> {
   const { api } = services;
-  const state = await api.uploads.createUpload.mutate({
+  const { signedUrl, ...state } = await api.uploads.createUpload.mutate({
     mediaId: item.id,
     postId: post.id,
     purpose: post.purpose,
@@ -66,7 +67,7 @@ export async function sendUpload(
     },
   });
 
-  if (state.status === 'uploading') await sendFiles(services, item, options);
+  if (state.status === 'uploading') await sendFiles(services, item, signedUrl, options);
   if (options.signal?.aborted) return state;
   return api.uploads.completeUpload.mutate({ mediaId: item.id });
 }

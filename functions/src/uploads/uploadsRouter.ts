@@ -6,7 +6,7 @@ import { idSchema } from '@/domain/identifiers';
 import { MAX_STATUS_BATCH_SIZE } from '@/domain/limits';
 import { newUploadSchema } from '@/domain/media/mediaSchemas';
 import type { UploadState } from '@/domain/media/mediaViews';
-import { FILE_ROLES, getStagingKey } from '@/domain/media/storageKeys';
+import { FILE_ROLES, getStagingKey, type FileRole } from '@/domain/media/storageKeys';
 import { ApiError, createNotFoundError } from '@/functions/src/api/errors';
 import { createRouter, memberProcedure } from '@/functions/src/api/trpc';
 import { getMediaCollection, type MediaDocument } from '@/functions/src/media/mediaDocuments';
@@ -30,21 +30,32 @@ async function readOwnMedia(
   return media?.ownerId === callerId ? media : undefined;
 }
 
+function signUploadUrl(
+  { objectStore, getCurrentTime }: ServerServices,
+  media: MediaDocument,
+  fileRole: FileRole,
+): Promise<string> {
+  const byteCount = fileRole === 'edited' ? media.editedByteCount : media.byteCount;
+  if (byteCount === null) throw createNotFoundError();
+  return objectStore.createUploadUrl(getStagingKey(media.id, fileRole), byteCount, getCurrentTime());
+}
+
 export const uploadsRouter = createRouter({
+  /** `signedUrl` accepts the original while the record is open, which saves each photo a request. */
   createUpload: memberProcedure
     .input(newUploadSchema)
-    .mutation(async ({ ctx, input }) =>
-      createUploadState(input.mediaId, await createUpload(ctx.services, ctx.callerId, input)),
-    ),
+    .mutation(async ({ ctx: { services, callerId }, input }) => {
+      const media = await createUpload(services, callerId, input);
+      const signedUrl =
+        media.status === 'uploading' ? await signUploadUrl(services, media, 'original') : undefined;
+      return { ...createUploadState(media.id, media), signedUrl };
+    }),
 
   createUploadUrl: memberProcedure
     .input(mediaInputSchema.extend({ fileRole: z.enum(FILE_ROLES).default('original') }))
     .mutation(async ({ ctx: { services, callerId }, input: { mediaId, fileRole } }) => {
       const media = await requireOpenUpload(services, callerId, mediaId);
-      const byteCount = fileRole === 'edited' ? media.editedByteCount : media.byteCount;
-      if (byteCount === null) throw createNotFoundError();
-      const key = getStagingKey(mediaId, fileRole);
-      return { url: await services.objectStore.createUploadUrl(key, byteCount, services.getCurrentTime()) };
+      return { url: await signUploadUrl(services, media, fileRole) };
     }),
 
   completeUpload: memberProcedure
