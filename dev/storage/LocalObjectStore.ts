@@ -7,6 +7,8 @@ import { readStoreMode } from './storeMode';
 import { SIGNED_URL_LIFETIME_SEC } from '@/domain/limits';
 import type { ObjectPart, ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
 
+const READ_CHUNK_BYTES = 1024 * 1024;
+
 /** Each finished part is an object under this prefix, named for its number. */
 function getPartPrefix(uploadId: string): string {
   return `parts/${uploadId}/`;
@@ -43,7 +45,9 @@ export class LocalObjectStore implements ObjectStore {
 
   async readObject(key: string): Promise<Readable> {
     this.checkMode();
-    return (await open(getObjectPath(this.directory, key))).createReadStream();
+    return (await open(getObjectPath(this.directory, key))).createReadStream({
+      highWaterMark: READ_CHUNK_BYTES,
+    });
   }
 
   async writeObject(key: string, body: Buffer): Promise<void> {
