@@ -2,12 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { open, readdir, rm, stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
-import { getObjectPath, readSigningSecret, signRequest, writeObjectFile } from './objectFiles';
+import {
+  copyObjectFile,
+  getObjectPath,
+  readSigningSecret,
+  signRequest,
+  writeObjectFile,
+} from './objectFiles';
 import { readStoreMode } from './storeMode';
 import { SIGNED_URL_LIFETIME_SEC } from '@/domain/limits';
 import type { ObjectPart, ObjectStore } from '@/functions/src/services/interfaces/ObjectStore';
-
-const READ_CHUNK_BYTES = 1024 * 1024;
 
 /** Each finished part is an object under this prefix, named for its number. */
 function getPartPrefix(uploadId: string): string {
@@ -45,9 +49,7 @@ export class LocalObjectStore implements ObjectStore {
 
   async readObject(key: string): Promise<Readable> {
     this.checkMode();
-    return (await open(getObjectPath(this.directory, key))).createReadStream({
-      highWaterMark: READ_CHUNK_BYTES,
-    });
+    return (await open(getObjectPath(this.directory, key))).createReadStream();
   }
 
   async writeObject(key: string, body: Buffer): Promise<void> {
@@ -94,7 +96,8 @@ export class LocalObjectStore implements ObjectStore {
   }
 
   async copyObject(sourceKey: string, destinationKey: string): Promise<void> {
-    await writeObjectFile(this.directory, destinationKey, await this.readObject(sourceKey));
+    this.checkMode();
+    await copyObjectFile(this.directory, sourceKey, destinationKey);
   }
 
   async deleteObject(key: string): Promise<void> {

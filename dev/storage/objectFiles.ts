@@ -1,6 +1,6 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { createWriteStream, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { copyFile, mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -9,21 +9,35 @@ export function getObjectPath(directory: string, key: string): string {
 }
 
 /** Like an S3 PUT, the object appears whole or not at all. */
-export async function writeObjectFile(
+async function createObjectFile(
   directory: string,
   key: string,
-  chunks: AsyncIterable<Buffer> | Buffer[],
+  writeFile: (filePath: string) => Promise<void>,
 ): Promise<void> {
   const objectPath = getObjectPath(directory, key);
   const temporaryPath = path.join(directory, `partial-${randomUUID()}`);
   try {
     await mkdir(directory, { recursive: true });
-    await pipeline(chunks, createWriteStream(temporaryPath));
+    await writeFile(temporaryPath);
     await mkdir(path.dirname(objectPath), { recursive: true });
     await rename(temporaryPath, objectPath);
   } finally {
     await rm(temporaryPath, { force: true });
   }
+}
+
+export function writeObjectFile(
+  directory: string,
+  key: string,
+  chunks: AsyncIterable<Buffer> | Buffer[],
+): Promise<void> {
+  return createObjectFile(directory, key, (filePath) => pipeline(chunks, createWriteStream(filePath)));
+}
+
+export function copyObjectFile(directory: string, sourceKey: string, destinationKey: string): Promise<void> {
+  return createObjectFile(directory, destinationKey, (filePath) =>
+    copyFile(getObjectPath(directory, sourceKey), filePath),
+  );
 }
 
 /** Returns the directory's signing secret, and creates it on first use. */

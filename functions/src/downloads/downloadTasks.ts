@@ -1,6 +1,6 @@
-import { buffer } from 'node:stream/consumers';
 import { readPendingOutput, reportFailure, storeDownload } from './storeDownload';
 import { renderDownloadSegment, renderVideoDownload, type SegmentTask } from './videoDownloads';
+import { readObjectBytes } from '@/functions/src/media/readObjectBytes';
 import { renderFullSizePhoto } from '@/functions/src/rendering/renderPhoto';
 import type { ServerServices } from '@/functions/src/services/interfaces/ServerServices';
 import type { TaskHandlers } from '@/functions/src/tasks/TaskHandlers';
@@ -15,7 +15,7 @@ async function renderPhotoDownload(services: ServerServices, mediaId: string): P
   const output = await readPendingOutput(services, mediaId);
   if (!output) return;
   await reportFailure(services, mediaId, output, async () => {
-    const source = await buffer(await objectStore.readObject(output.editedKey ?? output.originalKey));
+    const source = await readObjectBytes(objectStore, output.editedKey ?? output.originalKey);
     const { data, format } = await renderFullSizePhoto(source, output.watermarkText);
     await storeDownload(services, mediaId, output, format === 'jpeg' ? 'jpg' : format, (key) =>
       objectStore.writeObject(key, data, `image/${format}`),

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import path from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { MediaDocument, MediaOutput, SourceKeys, StoredRendition } from './mediaDocuments';
+import { readObjectBytes } from './readObjectBytes';
 import { isRecordingKind } from '@/domain/media/mediaSchemas';
 import { inspectPhoto } from '@/functions/src/rendering/inspectPhoto';
 import { readPhotoDetails } from '@/functions/src/rendering/readPhotoDetails';
@@ -34,11 +34,9 @@ async function storeImage(
 /** The renditions come from the edited file if there is one. The format and the details are the original's. */
 async function renderPhotoFields(job: RenderJob): Promise<RenderedFields> {
   const { objectStore, media, sourceKeys } = job;
-  const original = await buffer(await objectStore.readObject(sourceKeys.originalKey));
+  const original = await readObjectBytes(objectStore, sourceKeys.originalKey);
   const { format, metadata } = await inspectPhoto(original);
-  const source = sourceKeys.editedKey
-    ? await buffer(await objectStore.readObject(sourceKeys.editedKey))
-    : original;
+  const source = sourceKeys.editedKey ? await readObjectBytes(objectStore, sourceKeys.editedKey) : original;
   const { renditions, ...properties } = await renderPhoto(source, media.watermarkText);
   const [thumbnail, timeline, display] = await Promise.all([
     storeImage(job, renditions.thumbnail),
