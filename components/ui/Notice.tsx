@@ -58,12 +58,15 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    // With large text, the action goes under the message.
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.card,
     backgroundColor: colors.accentSurface,
   },
   errorNotice: { backgroundColor: colors.dangerSurface },
-  message: { flex: 1, paddingVertical: SPACING.md },
-  action: { paddingHorizontal: 0 },
+  message: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACING.md },
+  action: { marginLeft: 'auto', paddingHorizontal: 0 },
 }));

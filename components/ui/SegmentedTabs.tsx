@@ -33,6 +33,7 @@ export function SegmentedTabs<Value extends string>({
             weight={tab === value ? 'semibold' : 'medium'}
             color={tab === value ? 'text' : 'textSecondary'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.25}
           >
             {labels[tab]}
           </Text>
